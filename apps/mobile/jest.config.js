@@ -1,0 +1,42 @@
+const TRANSFORMED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@gorhom',
+  '@shopify/flash-list',
+  'nativewind',
+  'standard-navigation',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    setupFiles: ['<rootDir>/test/setup/emulateHermes.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/mockLibraries.ts'],
+    clearMocks: true,
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    ],
+    moduleNameMapper: {
+      // expo-router's test library installs this mock, under which bottom-sheet crashes.
+      '^react-native-reanimated/mock$': 'react-native-reanimated/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // The first test of a cold run also transforms every route.
+  testTimeout: 180_000,
+  projects: [
+    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    createProject('android', [
+      '<rootDir>/{test/acceptance,src/services/native}/**/*.test.{ts,tsx}',
+    ]),
+  ],
+};
