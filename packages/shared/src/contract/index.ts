@@ -1,0 +1,3 @@
+export * from './place';
+export * from './requests';
+export * from './responses';
