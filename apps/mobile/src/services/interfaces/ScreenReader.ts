@@ -1,0 +1,4 @@
+export interface ScreenReader {
+  isEnabled: () => Promise<boolean>;
+  announceMessage: (message: string) => void;
+}
