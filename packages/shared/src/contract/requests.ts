@@ -26,6 +26,10 @@ export const searchRequestSchema = z.object({
 });
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
+// Place IDs and photo references become path segments of a provider URL.
+export const placeIdSchema = z.string().regex(/^[\w-]+$/);
+const photoRefSchema = z.string().regex(/^places\/[\w-]+\/photos\/[\w-]+$/);
+
 export const detailsRequestSchema = z.object({ language: languageSchema });
 export type DetailsRequest = z.infer<typeof detailsRequestSchema>;
 
@@ -33,7 +37,7 @@ export const geocodeRequestSchema = z.object({ query: queryTextSchema, language:
 export type GeocodeRequest = z.infer<typeof geocodeRequestSchema>;
 
 export const photoRequestSchema = z.object({
-  photoRef: z.string().regex(/^places\/[\w-]+\/photos\/[\w-]+$/),
+  photoRef: photoRefSchema,
   widthPx: numericStringSchema.pipe(z.int().min(1).max(MAX_PHOTO_WIDTH_PX)),
 });
 export type PhotoRequest = z.infer<typeof photoRequestSchema>;
