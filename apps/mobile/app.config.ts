@@ -10,8 +10,9 @@ const ANDROID_DATABASE_SIZE_MB = 200;
 
 export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const { light, dark } = tokens.colors;
-  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_SDK_KEY;
-  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_SDK_KEY;
+  const environment: Record<string, string | undefined> = process.env;
+  const iosGoogleMapsApiKey = environment.GOOGLE_MAPS_IOS_SDK_KEY;
+  const androidGoogleMapsApiKey = environment.GOOGLE_MAPS_ANDROID_SDK_KEY;
   const languages = readdirSync(path.join(projectRoot, 'locales'))
     .filter((fileName) => fileName.endsWith('.json'))
     .map((fileName) => path.basename(fileName, '.json'));
