@@ -1,0 +1,36 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { DateTimePickerProps } from '../../interfaces/DateTimePicker';
+import { IosDateTimePicker } from './IosDateTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+const props: DateTimePickerProps = {
+  label: 'Start date',
+  mode: 'date',
+  value: '2027-04-05',
+  locale: 'de',
+  uses24HourClock: true,
+  colorScheme: 'light',
+  accentColor: 'teal',
+  onChange: jest.fn(),
+  onClose: jest.fn(),
+};
+
+describe('IosDateTimePicker', () => {
+  it('shows the value in the device zone', () => {
+    render(<IosDateTimePicker {...props} value="2027-04-05" />);
+
+    expect(screen.getByLabelText('Start date')).toHaveProp('value', new Date(2027, 3, 5));
+  });
+
+  it.each([
+    ['date', '2027-04-05', '2027-04-08'],
+    ['time', '12:00', '19:30'],
+  ] as const)('reports a %s change from %s to %s', (mode, value, expectedValue) => {
+    render(<IosDateTimePicker {...props} mode={mode} value={value} />);
+
+    fireEvent(screen.getByLabelText('Start date'), 'valueChange', {}, new Date(2027, 3, 8, 19, 30));
+
+    expect(props.onChange).toHaveBeenCalledWith(expectedValue);
+  });
+});
