@@ -58,7 +58,7 @@ const photoSchema = z.object({
 });
 export type GooglePhoto = z.infer<typeof photoSchema>;
 
-export const googlePlaceSchema = z.object({
+const placeSchema = z.object({
   id: z.string().min(1),
   displayName: z.object({ text: z.string().min(1) }),
   location: locationSchema,
@@ -84,6 +84,9 @@ export const googlePlaceSchema = z.object({
   internationalPhoneNumber: z.string().optional(),
   websiteUri: z.string().optional(),
 });
+
+// Compiled, because one search validates up to 80 places.
+export const googlePlaceSchema = z.compile(placeSchema);
 export type GooglePlace = z.infer<typeof googlePlaceSchema>;
 
 export const googleReviewSchema = z.object({
