@@ -8,15 +8,18 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 // A directory may import only from the rows below its own.
 const SOURCE_LAYERS = [
   ['../app'],
+  ['shell'],
   ['features'],
   ['components'],
+  ['hooks'],
   ['queries', 'stores'],
-  ['services', 'theme', 'i18n', 'hooks', 'utils'],
+  ['services', 'theme', 'i18n', 'utils'],
 ];
 const FEATURE_LAYERS = [
   ['nearby', 'search', 'place-detail', 'settings', 'onboarding'],
   ['trips', 'saved', 'invites', 'alerts', 'export', 'analytics'],
-  ['collections', 'offline', 'location'],
+  ['collections'],
+  ['offline', 'location'],
   ['subscription'],
 ];
 

@@ -1,0 +1,5 @@
+import en from './locales/en.json';
+
+export const resources = {
+  en: { translation: en },
+};
