@@ -31,4 +31,5 @@ export interface AppServices {
   /** Null in a build without a Maps SDK key. */
   MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  legalUrls: { terms: string; privacy: string };
 }
