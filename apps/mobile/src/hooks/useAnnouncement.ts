@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { useServices } from '../services/ServicesContext';
+
+/** Has the screen reader speak `message` whenever it appears or changes. */
+export function useAnnouncement(message: string | null | undefined): void {
+  const { screenReader } = useServices();
+  useEffect(() => {
+    if (message) {
+      screenReader.announceMessage(message);
+    }
+  }, [message, screenReader]);
+}
