@@ -1,0 +1,65 @@
+import type { Place } from '@hereabouts/shared/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useNow } from '../../../hooks/useNow';
+import { usePlaceSearchQuery } from '../../../queries/usePlaceSearchQuery';
+import { type ActiveLocation, useActiveLocation } from '../../location/hooks/useActiveLocation';
+import { type SearchRadius, useSearchRadius } from '../../location/hooks/useSearchRadius';
+import { applyFilters, type FilteredPlaces, type NearbyFilters } from '../model/applyFilters';
+
+// Ranked by distance, the provider returns the same 20 places however wide the radius is.
+const MAX_DISTANCE_RANKED_RADIUS_M = 1000;
+const NO_PLACES: FilteredPlaces = { places: [], hiddenUnknownCount: 0 };
+
+export interface NearbySearch extends FilteredPlaces {
+  location: ActiveLocation;
+  radius: SearchRadius;
+  query: UseQueryResult<Place[]>;
+  isRefreshing: boolean;
+  refreshResults: () => Promise<void>;
+  /** Uses the tier's maximum until the location or the radius setting changes. */
+  widenRadius: () => void;
+}
+
+export function useNearbySearch(filters: NearbyFilters): NearbySearch {
+  const now = useNow();
+  const location = useActiveLocation();
+  const { origin, searchCenter } = location;
+  const configuredRadius = useSearchRadius();
+  const [widenedSearchKey, setWidenedSearchKey] = useState<string>();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const searchKey = JSON.stringify([searchCenter, configuredRadius]);
+  const radius =
+    widenedSearchKey === searchKey
+      ? { ...configuredRadius, radiusM: configuredRadius.maxRadiusM, isDefault: false }
+      : configuredRadius;
+  const rankBy = radius.radiusM <= MAX_DISTANCE_RANKED_RADIUS_M ? 'distance' : 'popularity';
+  const query = usePlaceSearchQuery(
+    searchCenter && { ...searchCenter, radiusM: radius.radiusM, rankBy },
+  );
+  const filteredPlaces = useMemo(
+    () => (query.data && origin ? applyFilters(query.data, filters, origin, now) : NO_PLACES),
+    [query.data, filters, origin, now],
+  );
+
+  async function refreshResults(): Promise<void> {
+    setIsRefreshing(true);
+    const newCenter = origin?.isSimulated ? searchCenter : await location.refreshDeviceLocation();
+    // A new centre starts its own search.
+    if (newCenter && newCenter.lat === searchCenter?.lat && newCenter.lng === searchCenter.lng) {
+      await query.refetch();
+    }
+    setIsRefreshing(false);
+  }
+
+  return {
+    ...filteredPlaces,
+    location,
+    radius,
+    query,
+    isRefreshing,
+    refreshResults,
+    widenRadius: () => setWidenedSearchKey(searchKey),
+  };
+}
