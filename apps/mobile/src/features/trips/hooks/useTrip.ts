@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import { useStores } from '../../../stores/StoresContext';
+import { type Trip, updateTrip } from '../../../stores/tripsStore';
+
+export function useTrip(tripId: string | undefined): Trip | undefined {
+  return useStore(useStores().trips, ({ trips }) => trips.find(({ id }) => id === tripId));
+}
+
+export function useUpdateTrip(tripId: string): (applyChange: (trip: Trip) => Trip) => void {
+  const stores = useStores();
+  return (applyChange) => updateTrip(stores.trips, tripId, applyChange);
+}
