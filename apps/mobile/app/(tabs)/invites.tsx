@@ -1,0 +1,1 @@
+export { InviteListScreen as default } from '../../src/features/invites/screen/InviteListScreen';

@@ -1,0 +1,1 @@
+export { SetLocationScreen as default } from '../src/features/location/screen/SetLocationScreen';

@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { startApp } from '../src/startApp';
+import { createFakeGeofencer } from '../test/fakes/createFakeGeofencer';
+import { createFakeLocation } from '../test/fakes/createFakeLocation';
+import { createFakeNetwork } from '../test/fakes/createFakeNetwork';
+import { createFakeNotifier } from '../test/fakes/createFakeNotifier';
+import { createDevServices } from './createDevServices';
+import { createFakeBrowserContacts } from './fakes/createFakeBrowserContacts';
+import { createFakeBrowserFiles } from './fakes/createFakeBrowserFiles';
+import { createFakeBrowserSharing } from './fakes/createFakeBrowserSharing';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { FakeMapView } from './fakes/FakeMapView';
+
+const devServices = createDevServices(window.location.hostname, AsyncStorage);
+const { billing } = devServices;
+const geofencer = createFakeGeofencer();
+const location = createFakeLocation();
+const network = createFakeNetwork();
+const notifier = createFakeNotifier();
+
+window.addEventListener('offline', () => network.setOffline(true));
+window.addEventListener('online', () => network.setOffline(false));
+
+startApp({
+  ...devServices,
+  geofencer,
+  location,
+  network,
+  notifier,
+  contacts: createFakeBrowserContacts(),
+  files: createFakeBrowserFiles(),
+  sharing: createFakeBrowserSharing(),
+  storage: AsyncStorage,
+  screenReader: { isEnabled: () => Promise.resolve(false), announceMessage: console.debug },
+  MapView: FakeMapView,
+  DateTimePicker: FakeDateTimePicker,
+});
+
+Object.assign(window, {
+  devCommands: {
+    cancelSubscription: billing.cancelSubscription,
+    expireSubscription: billing.expireSubscription,
+    setNextPurchaseOutcome: billing.setNextPurchaseOutcome,
+    moveDevice(lat: number, lng: number) {
+      location.state.position = { lat, lng };
+      // The app reads the position again when it returns to the foreground.
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    async enterGeofence(placeId: string) {
+      await geofencer.emitEnter(placeId);
+      return notifier.notifications;
+    },
+  },
+});
