@@ -57,7 +57,5 @@ export function createChunkedStorage(): KeyValueStorage {
     getItem: (key) => getMutex(key).runExclusive(() => readValue(key)),
     setItem: (key, value) => getMutex(key).runExclusive(() => writeValue(key, value)),
     removeItem: (key) => getMutex(key).runExclusive(() => removeValue(key)),
-    getAllKeys: async () =>
-      (await AsyncStorage.getAllKeys()).filter((key) => !key.startsWith(CHUNK_KEY_PREFIX)),
   };
 }
