@@ -59,7 +59,7 @@ export function createFormatters(
       return t('status.openAllDay');
     }
     if (ranges.length === 0) {
-      return t(`status.state.${state}`);
+      return t(`hours.dayState.${state}`);
     }
     return ranges
       .map((range) => `${formatTime(range.openMinute)}–${formatTime(range.closeMinute)}`)

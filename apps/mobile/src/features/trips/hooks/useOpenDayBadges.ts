@@ -27,7 +27,7 @@ export function useOpenDayBadges(place: PlaceHours, trip: Trip): OpenDayBadges {
   });
 
   if (days.every(({ state }) => state === 'unknown')) {
-    const label = t('status.state.unknown');
+    const label = t('hours.dayState.unknown');
     return { badges: [{ label, tone: OPEN_STATE_TONES.unknown }], spokenText: label };
   }
   return {
@@ -37,7 +37,7 @@ export function useOpenDayBadges(place: PlaceHours, trip: Trip): OpenDayBadges {
       icon: STATE_ICONS[state],
     })),
     spokenText: joinWithCommas(
-      ...days.map(({ label, state }) => `${label}: ${t(`status.state.${state}`)}`),
+      ...days.map(({ label, state }) => `${label}: ${t(`hours.dayState.${state}`)}`),
     ),
   };
 }

@@ -49,7 +49,7 @@ export function ChooseDaysSheet({ trip, place, onClose }: ChooseDaysSheetProps):
               key={date}
               role="checkbox"
               title={formatDate(date, 'weekdayDayMonth')}
-              subtitle={isClosed ? t('status.state.closed') : formatDayHours(hours)}
+              subtitle={isClosed ? t('hours.dayState.closed') : formatDayHours(hours)}
               tone={isClosed ? 'danger' : undefined}
               isSelected={hasVisit(trip, visit)}
               onPress={() => toggleVisit(visit)}
