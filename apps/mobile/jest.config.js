@@ -1,9 +1,13 @@
+// West of UTC, code that reads a calendar date in the process's zone is off by one day.
+process.env.TZ = 'America/Sao_Paulo';
+
 const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@gorhom',
   '@shopify/flash-list',
   'nativewind',
+  'pretendard-std',
   'standard-navigation',
 ];
 
@@ -13,7 +17,11 @@ function createProject(platform, testMatch) {
     displayName: platform,
     testMatch,
     setupFiles: ['<rootDir>/test/setup/emulateHermes.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/mockLibraries.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/mockLibraries.ts',
+      '<rootDir>/test/setup/mockDevice.ts',
+      '<rootDir>/test/setup/mockBottomSheet.tsx',
+    ],
     clearMocks: true,
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
