@@ -39,7 +39,10 @@ export function createOfflineCache(dependencies: AppDependencies): OfflineCache 
       return;
     }
     try {
-      await writeOfflineCopy(dependencies, placeId, await fetchDetails(placeId));
+      const isComplete = await writeOfflineCopy(dependencies, placeId, await fetchDetails(placeId));
+      if (!isComplete) {
+        failedPlaceIds.add(placeId);
+      }
     } catch (error) {
       failedPlaceIds.add(placeId);
       isApiUnavailable ||= getErrorKind(error) === 'unavailable';

@@ -65,12 +65,12 @@ export async function readOfflineCopy(
   };
 }
 
-/** A copy with missing photos is kept only when there is no earlier copy. */
+/** Returns whether every photo was downloaded. An incomplete copy never replaces an earlier one. */
 export async function writeOfflineCopy(
   { services, stores }: AppDependencies,
   placeId: string,
   details: DetailsResponse,
-): Promise<void> {
+): Promise<boolean> {
   const previousEntry = stores.offlineIndex
     .getState()
     .entries.find((entry) => entry.placeId === placeId);
@@ -81,9 +81,7 @@ export async function writeOfflineCopy(
   const hasAllPhotos = photoCount === photoRefs.length;
   if (previousEntry && !hasAllPhotos) {
     services.files.deleteDirectory(directory);
-    throw new Error(
-      `Downloaded ${photoCount} of ${photoRefs.length} photos for placeId ${placeId}`,
-    );
+    return false;
   }
 
   await services.storage.setItem(getDetailsKey(placeId), JSON.stringify(details));
@@ -96,6 +94,7 @@ export async function writeOfflineCopy(
   if (previousEntry) {
     services.files.deleteDirectory(getPhotoDirectory(placeId, previousEntry.cachedAtMs));
   }
+  return hasAllPhotos;
 }
 
 export async function deleteOfflineCopy(
