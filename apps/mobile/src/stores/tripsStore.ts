@@ -34,6 +34,10 @@ export const TRIPS_STORE: StoreDefinition<TripsState> = {
   initialState: { trips: [] },
 };
 
+export function findTrip({ trips }: TripsState, tripId: string | undefined): Trip | undefined {
+  return trips.find(({ id }) => id === tripId);
+}
+
 export function addTrip(store: StoreApi<TripsState>, trip: Trip): void {
   store.setState(({ trips }) => ({ trips: [...trips, trip] }));
 }

@@ -10,16 +10,17 @@ const PLACEHOLDER_STYLE = { flex: 1, alignItems: 'center', justifyContent: 'cent
 interface PhotoProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
   uri: string | undefined;
   /** Shown on a gradient when there is no photo or it fails to load. */
-  placeholderIcon: IconName;
+  placeholderIcon?: IconName;
 }
 
 /** Fills its parent. It is decorative: the enclosing control carries the accessible name. */
 export function Photo({ uri, placeholderIcon, ...imageProps }: PhotoProps): ReactNode {
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string>();
+  const hasPhoto = Boolean(uri) && uri !== failedUri;
   return (
     <View aria-hidden className="absolute inset-0">
-      {uri && uri !== failedUri ? (
+      {hasPhoto && (
         <Image
           {...imageProps}
           testID="photo"
@@ -29,7 +30,8 @@ export function Photo({ uri, placeholderIcon, ...imageProps }: PhotoProps): Reac
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
+      )}
+      {!hasPhoto && placeholderIcon && (
         <LinearGradient
           testID="photo-placeholder"
           colors={[colors.primaryContainer, colors.border]}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../../components/rows/ActionRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
@@ -7,7 +7,7 @@ import { Section } from '../../../components/ui/Section';
 import { useFeatureGate } from '../../subscription/hooks/useFeatureGate';
 import { useCollections } from '../hooks/useCollections';
 
-export function CollectionsSection(): ReactNode {
+export const CollectionsSection = memo(function CollectionsSection(): ReactNode {
   const { t } = useTranslation();
   const collections = useCollections();
   const { isLocked, runIfUnlocked } = useFeatureGate('collections');
@@ -32,4 +32,4 @@ export function CollectionsSection(): ReactNode {
       </RowGroup>
     </Section>
   );
-}
+});

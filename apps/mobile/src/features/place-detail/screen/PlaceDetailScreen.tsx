@@ -47,7 +47,7 @@ export function PlaceDetailScreen({ placeId, tripId }: PlaceDetailScreenProps): 
         <QueryError query={query} variant="banner" failureTitle={t('photos.failed')} />
       )}
       <PrimaryActions place={place} />
-      {trip && <SaveToTripButton trip={trip} place={place} />}
+      {trip && <SaveToTripButton tripId={trip.id} place={place} />}
       <ContactDetails place={place} />
       <HoursSection place={place} />
       <SecondaryActions place={place} />

@@ -1,25 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Button } from '../../../components/ui/Button';
 import type { PlaceSummary } from '../../../stores/placeSummary';
-import type { Trip } from '../../../stores/tripsStore';
+import { useStores } from '../../../stores/StoresContext';
+import { findTrip } from '../../../stores/tripsStore';
 import { joinWithCommas } from '../../../utils/text';
 import { useRemoveTripPlace } from '../hooks/useRemoveTripPlace';
 import { useUpdateTrip } from '../hooks/useTrip';
 import { addTripPlace } from '../model/tripPlaces';
 
-export function SaveToTripButton({ trip, place }: { trip: Trip; place: PlaceSummary }): ReactNode {
+export function SaveToTripButton({
+  tripId,
+  place,
+}: {
+  tripId: string;
+  place: PlaceSummary;
+}): ReactNode {
   const { t } = useTranslation();
-  const updateTrip = useUpdateTrip(trip.id);
-  const removePlace = useRemoveTripPlace(trip);
-  const isSaved = trip.savedPlaceIds.includes(place.id);
+  const updateTrip = useUpdateTrip(tripId);
+  const removePlace = useRemoveTripPlace(tripId);
+  const isSaved = useStore(useStores().trips, (state) =>
+    findTrip(state, tripId)?.savedPlaceIds.includes(place.id),
+  );
   const label = t(isSaved ? 'trips.placeSaved' : 'trips.savePlace');
 
   function toggleSaved(): void {
     if (isSaved) {
       removePlace(place);
     } else {
-      updateTrip((current) => addTripPlace(current, place));
+      updateTrip((trip) => addTripPlace(trip, place));
     }
   }
 

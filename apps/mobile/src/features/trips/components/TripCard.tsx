@@ -47,11 +47,14 @@ export function TripCard({ trip }: { trip: Trip }): ReactNode {
         label={joinWithCommas(trip.destinationName, countdown, dateRange, ...counts)}
         onPress={() => router.navigate(`/trip/${trip.id}`)}
       >
-        <View className="min-h-40 justify-between gap-8 bg-border p-3">
-          <Photo
-            uri={trip.coverPhotoRef ? buildPhotoUrl(trip.coverPhotoRef) : undefined}
-            placeholderIcon="airplane-outline"
+        <View className="min-h-40 justify-between gap-8 p-3">
+          <LinearGradient
+            colors={[colors.coverGradientStart, colors.coverGradientEnd]}
+            start={[0, 0]}
+            end={[1, 1]}
+            style={StyleSheet.absoluteFill}
           />
+          <Photo uri={trip.coverPhotoRef ? buildPhotoUrl(trip.coverPhotoRef) : undefined} />
           <LinearGradient
             colors={['transparent', colors.scrimTranslucent]}
             locations={[0.35, 0.9]}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { OPEN_STATE_TONES } from '../../../components/place/usePlaceStatus';
 import type { Badge } from '../../../components/ui/Badge';
 import { useLocale } from '../../../i18n/LocaleProvider';
-import type { Trip } from '../../../stores/tripsStore';
 import { joinWithCommas } from '../../../utils/text';
 import { isSummarizedByWeekday, listTripDayHours } from '../model/openDays';
+import type { DateRange } from '../model/tripDates';
 
 const STATE_ICONS = { open: 'checkmark', closed: 'close', unknown: 'help' } as const;
 
@@ -15,12 +15,12 @@ interface OpenDayBadges {
   spokenText: string;
 }
 
-export function useOpenDayBadges(place: PlaceHours, trip: Trip): OpenDayBadges {
+export function useOpenDayBadges(place: PlaceHours, range: DateRange): OpenDayBadges {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
-  const days = listTripDayHours(place, trip).map(({ date, hours: { state } }) => {
+  const days = listTripDayHours(place, range).map(({ date, hours: { state } }) => {
     const weekday = formatDate(date, 'shortWeekday');
-    const label = isSummarizedByWeekday(trip)
+    const label = isSummarizedByWeekday(range)
       ? weekday
       : t('dates.weekdayAndDay', { weekday, day: formatDate(date, 'day') });
     return { label, state };

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 import { useStores } from '../../../stores/StoresContext';
-import { type Trip, updateTrip } from '../../../stores/tripsStore';
+import { findTrip, type Trip, updateTrip } from '../../../stores/tripsStore';
 
 export function useTrip(tripId: string | undefined): Trip | undefined {
-  return useStore(useStores().trips, ({ trips }) => trips.find(({ id }) => id === tripId));
+  return useStore(useStores().trips, (state) => findTrip(state, tripId));
 }
 
 export function useUpdateTrip(tripId: string): (applyChange: (trip: Trip) => Trip) => void {

@@ -20,13 +20,12 @@ export function useTripFormatters(): TripFormatters {
 
   return {
     formatDateRange({ startDate, endDate }) {
-      const end = formatDate(
-        endDate,
-        endDate.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear',
-      );
+      const isThisYear = startDate.startsWith(currentYear) && endDate.startsWith(currentYear);
+      const style = isThisYear ? 'dayMonth' : 'dayMonthYear';
+      const end = formatDate(endDate, style);
       return startDate === endDate
         ? end
-        : t('dates.range', { start: formatDate(startDate, 'dayMonth'), end });
+        : t('dates.range', { start: formatDate(startDate, style), end });
     },
     formatTripDistance(trip, place) {
       const hotel = findTripHotel(trip);

@@ -18,13 +18,6 @@ export interface Plan {
   unscheduledPlaces: PlaceSummary[];
 }
 
-export type PlanRow = { key: string } & (
-  | { kind: 'day'; day: PlanDay }
-  | { kind: 'visit'; stop: PlanStop; previousStop?: PlanStop; nextStop?: PlanStop }
-  | { kind: 'unscheduledHeading' }
-  | { kind: 'unscheduledPlace'; place: PlaceSummary }
-);
-
 /** A place among `suggestions` replaces its stored summary, because it also has holiday hours. */
 export function buildPlan(trip: Trip, suggestions: Place[] = []): Plan {
   const places = listTripPlaces(trip).map(
@@ -44,30 +37,4 @@ export function buildPlan(trip: Trip, suggestions: Place[] = []): Plan {
     })),
     unscheduledPlaces: places.filter(({ id }) => !scheduledPlaceIds.has(id)),
   };
-}
-
-/** Flattens the plan for a virtualized list. */
-export function listPlanRows({ days, unscheduledPlaces }: Plan): PlanRow[] {
-  const dayRows = days.flatMap((day): PlanRow[] => [
-    { key: day.date, kind: 'day', day },
-    ...day.stops.map((stop, index): PlanRow => ({
-      key: `${day.date}:${stop.place.id}`,
-      kind: 'visit',
-      stop,
-      previousStop: day.stops[index - 1],
-      nextStop: day.stops[index + 1],
-    })),
-  ]);
-  if (unscheduledPlaces.length === 0) {
-    return dayRows;
-  }
-  return [
-    ...dayRows,
-    { key: 'unscheduled', kind: 'unscheduledHeading' },
-    ...unscheduledPlaces.map((place): PlanRow => ({
-      key: place.id,
-      kind: 'unscheduledPlace',
-      place,
-    })),
-  ];
 }

@@ -1,18 +1,15 @@
 import { listDates } from '@hereabouts/shared/calendar';
-import { getDayHours } from '@hereabouts/shared/opening-hours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../../components/overlay/Sheet';
 import { RowGroup } from '../../../../components/rows/RowGroup';
-import { SelectableRow } from '../../../../components/rows/SelectableRow';
 import { Button } from '../../../../components/ui/Button';
 import { TextButton } from '../../../../components/ui/TextButton';
-import { useLocale } from '../../../../i18n/LocaleProvider';
 import type { PlaceSummary } from '../../../../stores/placeSummary';
-import type { Trip, Visit } from '../../../../stores/tripsStore';
+import type { Trip } from '../../../../stores/tripsStore';
 import { useRemoveTripPlace } from '../../hooks/useRemoveTripPlace';
-import { useUpdateTrip } from '../../hooks/useTrip';
-import { addVisit, hasVisit, removeVisit } from '../../model/visits';
+import { hasVisit } from '../../model/visits';
+import { DayOption } from './DayOption';
 
 interface ChooseDaysSheetProps {
   trip: Trip;
@@ -22,15 +19,7 @@ interface ChooseDaysSheetProps {
 
 export function ChooseDaysSheet({ trip, place, onClose }: ChooseDaysSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDayHours } = useLocale();
-  const updateTrip = useUpdateTrip(trip.id);
-  const removePlace = useRemoveTripPlace(trip);
-
-  function toggleVisit(visit: Visit): void {
-    updateTrip((current) =>
-      hasVisit(current, visit) ? removeVisit(current, visit) : addVisit(current, visit),
-    );
-  }
+  const removePlace = useRemoveTripPlace(trip.id);
 
   function removeFromTrip(): void {
     onClose();
@@ -40,22 +29,15 @@ export function ChooseDaysSheet({ trip, place, onClose }: ChooseDaysSheetProps):
   return (
     <Sheet title={place.name} onClose={onClose}>
       <RowGroup>
-        {listDates(trip.startDate, trip.endDate).map((date) => {
-          const visit = { placeId: place.id, date };
-          const hours = getDayHours(place, date);
-          const isClosed = hours.state === 'closed';
-          return (
-            <SelectableRow
-              key={date}
-              role="checkbox"
-              title={formatDate(date, 'weekdayDayMonth')}
-              subtitle={isClosed ? t('hours.dayState.closed') : formatDayHours(hours)}
-              tone={isClosed ? 'danger' : undefined}
-              isSelected={hasVisit(trip, visit)}
-              onPress={() => toggleVisit(visit)}
-            />
-          );
-        })}
+        {listDates(trip.startDate, trip.endDate).map((date) => (
+          <DayOption
+            key={date}
+            tripId={trip.id}
+            place={place}
+            date={date}
+            isSelected={hasVisit(trip, { placeId: place.id, date })}
+          />
+        ))}
       </RowGroup>
       <Button label={t('common.done')} onPress={onClose} />
       <TextButton

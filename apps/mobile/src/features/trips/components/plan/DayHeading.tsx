@@ -4,17 +4,27 @@ import { Section } from '../../../../components/ui/Section';
 import { Text } from '../../../../components/ui/Text';
 import { useLocale } from '../../../../i18n/LocaleProvider';
 import { RouteButton } from '../../../collections/components/RouteButton';
-import type { PlanDay } from '../../model/plan';
+import type { PlanRow } from '../../model/planRows';
 
-export function DayHeading({ day: { date, stops } }: { day: PlanDay }): ReactNode {
+export function DayHeading({
+  row: { day, lastDate },
+}: {
+  row: Extract<PlanRow, { kind: 'day' }>;
+}): ReactNode {
   const { t } = useTranslation();
-  const title = useLocale().formatDate(date, 'weekdayDayMonth');
+  const { formatDate } = useLocale();
+  const title = lastDate
+    ? t('dates.range', {
+        start: formatDate(day.date, 'dayMonth'),
+        end: formatDate(lastDate, 'dayMonth'),
+      })
+    : formatDate(day.date, 'weekdayDayMonth');
   return (
     <Section
       title={title}
       accessory={
-        stops.length > 0 ? (
-          <RouteButton routeName={title} stops={stops.map(({ place }) => place)} />
+        day.stops.length > 0 ? (
+          <RouteButton routeName={title} stops={day.stops.map(({ place }) => place)} />
         ) : (
           <Text variant="label" color="textMuted">
             {t('plan.emptyDay')}

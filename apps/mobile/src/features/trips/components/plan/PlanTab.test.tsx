@@ -156,6 +156,12 @@ it('shows placeholders and requests nothing for 12 visits without photos', async
   expect(screen.queryByText(/Couldn't|Unlock/)).toBeNull();
 });
 
+it('gives consecutive empty days of a long trip one heading', async () => {
+  await renderPlan({ ...tuesdayTrip, endDate: '2027-04-30' });
+
+  expect(screen.getByRole('heading', { name: '7 Apr – 30 Apr' })).toBeVisible();
+});
+
 it('mounts only the visible rows of a 90-day trip with 200 places', async () => {
   const places = buildPlaces(200);
   const visits = places.map(({ id }, index) => ({

@@ -5,7 +5,8 @@ import { EmptyState } from '../../../../components/ui/EmptyState';
 import { Section } from '../../../../components/ui/Section';
 import type { PlaceSummary } from '../../../../stores/placeSummary';
 import { useTripFormatters } from '../../hooks/useTripFormatters';
-import { buildPlan, listPlanRows, type PlanRow } from '../../model/plan';
+import { buildPlan } from '../../model/plan';
+import { listPlanRows, type PlanRow } from '../../model/planRows';
 import type { TripTabProps } from '../TripTabProps';
 import { UsualHoursNote } from '../UsualHoursNote';
 import { ChooseDaysSheet } from './ChooseDaysSheet';
@@ -27,7 +28,7 @@ export function PlanTab({ trip, query, header, onBrowseSuggestions }: PlanTabPro
   function renderRow({ item: row }: { item: PlanRow }): ReactElement {
     switch (row.kind) {
       case 'day':
-        return <DayHeading day={row.day} />;
+        return <DayHeading row={row} />;
       case 'visit':
         return (
           <VisitCard trip={trip} row={row} onChooseDays={() => setSelectedPlace(row.stop.place)} />

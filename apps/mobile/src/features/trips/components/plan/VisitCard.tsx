@@ -10,7 +10,7 @@ import { useLocale } from '../../../../i18n/LocaleProvider';
 import type { Trip } from '../../../../stores/tripsStore';
 import { joinWithDots } from '../../../../utils/text';
 import { useUpdateTrip } from '../../hooks/useTrip';
-import type { PlanRow } from '../../model/plan';
+import type { PlanRow } from '../../model/planRows';
 import { swapVisits } from '../../model/visits';
 import { ClosedDayWarning } from './ClosedDayWarning';
 import { PlanPlaceCard } from './PlanPlaceCard';

@@ -1,45 +1,48 @@
 import type { Place } from '@hereabouts/shared/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlaceCard } from '../../../../components/place/PlaceCard';
 import { Badge } from '../../../../components/ui/Badge';
 import { Button } from '../../../../components/ui/Button';
-import type { Trip } from '../../../../stores/tripsStore';
 import { openPlace } from '../../../../utils/navigation';
 import { joinWithCommas } from '../../../../utils/text';
 import { useOpenDayBadges } from '../../hooks/useOpenDayBadges';
-import { useTripFormatters } from '../../hooks/useTripFormatters';
+import type { DateRange } from '../../model/tripDates';
 import { SaveToTripButton } from '../SaveToTripButton';
 import { SuggestionReviews } from './SuggestionReviews';
 
-interface SuggestionCardProps {
-  trip: Trip;
+// It takes parts of the trip, because the trip itself changes with every place that is saved.
+interface SuggestionCardProps extends DateRange {
+  tripId: string;
+  distanceText: string;
   place: Place;
   reason: string;
   isExpanded: boolean;
-  onToggleExpanded: () => void;
+  onToggleExpanded: (placeId: string) => void;
 }
 
-export function SuggestionCard({
-  trip,
+export const SuggestionCard = memo(function SuggestionCard({
+  tripId,
+  startDate,
+  endDate,
+  distanceText,
   place,
   reason,
   isExpanded,
   onToggleExpanded,
 }: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTripDistance } = useTripFormatters();
-  const openDays = useOpenDayBadges(place, trip);
+  const openDays = useOpenDayBadges(place, { startDate, endDate });
   const reviewsLabel = t(isExpanded ? 'reviews.hide' : 'reviews.title');
 
   return (
     <PlaceCard
       place={place}
-      subtitle={formatTripDistance(trip, place)}
+      subtitle={distanceText}
       badge={<Badge tone="primary" label={reason} />}
       spokenText={joinWithCommas(reason, openDays.spokenText)}
-      onPress={() => openPlace(place.id, trip.id)}
+      onPress={() => openPlace(place.id, tripId)}
       footer={
         <>
           <View className="flex-row flex-wrap gap-2 px-4 pb-4">
@@ -50,10 +53,10 @@ export function SuggestionCard({
               label={reviewsLabel}
               aria-label={joinWithCommas(reviewsLabel, place.name)}
               aria-expanded={isExpanded}
-              onPress={onToggleExpanded}
+              onPress={() => onToggleExpanded(place.id)}
               className="grow"
             />
-            <SaveToTripButton trip={trip} place={place} />
+            <SaveToTripButton tripId={tripId} place={place} />
           </View>
           {isExpanded && <SuggestionReviews placeId={place.id} />}
         </>
@@ -66,4 +69,4 @@ export function SuggestionCard({
       </View>
     </PlaceCard>
   );
-}
+});

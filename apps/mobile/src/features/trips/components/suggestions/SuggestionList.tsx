@@ -1,8 +1,9 @@
 import type { Place } from '@hereabouts/shared/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { ProviderAttribution } from '../../../../components/place/ProviderAttribution';
 import { ListScreen } from '../../../../components/screen/ListScreen';
 import type { Trip } from '../../../../stores/tripsStore';
+import { useTripFormatters } from '../../hooks/useTripFormatters';
 import { SuggestionCard } from './SuggestionCard';
 
 interface SuggestionListProps {
@@ -21,6 +22,13 @@ export function SuggestionList({
 }: SuggestionListProps): ReactNode {
   // Rows are recycled, so they cannot hold this state themselves.
   const [isExpandedById, setIsExpandedById] = useState<Record<string, boolean>>({});
+  const toggleExpanded = useCallback(
+    (placeId: string) =>
+      setIsExpandedById((current) => ({ ...current, [placeId]: !current[placeId] })),
+    [],
+  );
+  const { formatTripDistance } = useTripFormatters();
+
   return (
     <ListScreen
       header={header}
@@ -28,13 +36,14 @@ export function SuggestionList({
       keyExtractor={({ place }) => place.id}
       renderItem={({ item: { place, reason } }) => (
         <SuggestionCard
-          trip={trip}
+          tripId={trip.id}
+          startDate={trip.startDate}
+          endDate={trip.endDate}
+          distanceText={formatTripDistance(trip, place)}
           place={place}
           reason={reason}
           isExpanded={isExpandedById[place.id] ?? false}
-          onToggleExpanded={() =>
-            setIsExpandedById({ ...isExpandedById, [place.id]: !isExpandedById[place.id] })
-          }
+          onToggleExpanded={toggleExpanded}
         />
       )}
       ListEmptyComponent={fallback}

@@ -69,7 +69,7 @@ export function SuggestionsTab({
             onChange={onCategoryChange}
           />
           <View className="flex-row flex-wrap items-center gap-3">
-            <View className="shrink grow basis-48">
+            <View className="grow basis-48">
               <Text variant="label" isBold>
                 {t('suggestions.topRated', { distance })}
               </Text>
