@@ -5,11 +5,14 @@ import { createFakeLocation } from '../test/fakes/createFakeLocation';
 import { createFakeNetwork } from '../test/fakes/createFakeNetwork';
 import { createFakeNotifier } from '../test/fakes/createFakeNotifier';
 import { createDevServices } from './createDevServices';
+import { emulateFontScale } from './emulateFontScale';
 import { createFakeBrowserContacts } from './fakes/createFakeBrowserContacts';
 import { createFakeBrowserFiles } from './fakes/createFakeBrowserFiles';
 import { createFakeBrowserSharing } from './fakes/createFakeBrowserSharing';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeMapView } from './fakes/FakeMapView';
+
+const FONT_SCALE_KEY = 'dev.fontScale';
 
 const devServices = createDevServices(window.location.hostname, AsyncStorage);
 const { billing } = devServices;
@@ -20,6 +23,8 @@ const notifier = createFakeNotifier();
 
 window.addEventListener('offline', () => network.setOffline(true));
 window.addEventListener('online', () => network.setOffline(false));
+
+emulateFontScale(Number(sessionStorage.getItem(FONT_SCALE_KEY) ?? 1));
 
 startApp({
   ...devServices,
@@ -45,6 +50,10 @@ Object.assign(window, {
       location.state.position = { lat, lng };
       // The app reads the position again when it returns to the foreground.
       document.dispatchEvent(new Event('visibilitychange'));
+    },
+    setFontScale(fontScale: number) {
+      sessionStorage.setItem(FONT_SCALE_KEY, String(fontScale));
+      window.location.reload();
     },
     async enterGeofence(placeId: string) {
       await geofencer.emitEnter(placeId);

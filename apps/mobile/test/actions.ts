@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, type Role } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, RefreshControl, type Role } from 'react-native';
 import { appStateChanges } from './fakeDevice';
 
 // React defers effects to the end of `act`, so each dependent step (hydrate, locate, search,
@@ -27,18 +27,27 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+export async function pressTab(name: string): Promise<void> {
+  fireEvent.press(within(screen.getByTestId('tab-bar')).getByLabelText(name));
+  await flushPendingWork();
+}
+
+export function dragSlider(value: number): void {
+  fireEvent(screen.getByTestId('slider', { includeHiddenElements: true }), 'valueChange', value);
+}
+
 export async function swipeRow(name: RegExp): Promise<void> {
   fireEvent(screen.getByRole('button', { name }), 'swipeableOpen');
   await flushPendingWork();
 }
 
 export async function pullToRefresh(): Promise<void> {
-  fireEvent(screen.getByRole('heading', { name: /^Within/ }), 'refresh');
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   await flushPendingWork();
 }
 
 export async function setSwitch(name: string, value: boolean): Promise<void> {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  fireEvent(screen.getByLabelText(name), 'valueChange', value);
   await flushPendingWork();
 }
 

@@ -11,6 +11,8 @@ export function RootStack(): ReactNode {
     <Stack
       screenOptions={{
         headerShown: false,
+        // From iOS 26 a back swipe can start anywhere, which competes with the carousel and maps.
+        fullScreenGestureEnabled: false,
         animation: prefersReducedMotion ? 'fade' : 'default',
         contentStyle: { backgroundColor: colors.background },
       }}

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -15,6 +15,11 @@ const TABS = [
   { routeName: 'settings', labelKey: 'tabs.settings', icon: 'settings' },
 ] as const;
 const MIN_BOTTOM_MARGIN = 16;
+// iOS has no trait for `tab` or `tablist`; VoiceOver announces buttons inside a `tabbar` as tabs.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
       <View
-        role="tablist"
+        testID="tab-bar"
+        accessibilityRole={ROLES.bar}
         className="flex-row rounded-full border border-border bg-surface px-2"
         style={CARD_SHADOW}
       >
@@ -38,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={ROLES.tab}
               label={t(labelKey)}
               aria-selected={isSelected}
               // As in the system tab bar, labels keep their size and a long press enlarges them.

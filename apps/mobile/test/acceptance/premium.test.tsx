@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../actions';
+import { dragSlider, pressButton } from '../actions';
 import { buildCollection, buildPhotoRefs, buildPlace, buildTrip } from '../factories';
 import { renderApp } from '../renderApp';
 
@@ -8,7 +8,7 @@ const place = buildPlace({ photoRefs: buildPhotoRefs(9) });
 it('stops the radius slider at 5 km and shows a premium lock on the free tier', async () => {
   await renderApp({ url: '/settings' });
 
-  fireEvent(screen.getByLabelText('Search radius'), 'valueChange', 10);
+  dragSlider(10);
 
   expect(screen.getByLabelText('Search radius')).toHaveAccessibilityValue({ text: '5 km' });
   expect(screen.getByRole('button', { name: 'Up to 25 km with Premium' })).toBeVisible();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, pressControl, swipeRow } from '../actions';
+import { advanceTime, pressButton, pressTab, swipeRow } from '../actions';
 import { buildPhotoRefs, buildPlaces, buildReview, buildSavedPlaces } from '../factories';
 import { getPhotoUris, getRowTitles } from '../queries';
 import { renderApp } from '../renderApp';
@@ -8,7 +8,7 @@ it('starts with an empty Saved tab at 0/10', async () => {
   await renderApp({ settings: { hasCompletedOnboarding: false } });
 
   await pressButton('Continue');
-  await pressControl('tab', 'Saved');
+  await pressTab('Saved');
 
   expect(screen.getByText('No saved places yet')).toBeVisible();
   expect(screen.getByText('0/10')).toBeVisible();

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { useStore as mockUseStore } from 'zustand';
 import { appStateChanges, fakeDevice as mockDevice } from '../fakeDevice';
 
@@ -12,6 +12,9 @@ jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
   __esModule: true,
   default: () => mockUseStore(mockDevice).colorScheme,
 }));
+
+// The preset's default has a font scale of 2.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 beforeEach(() => {
   mockDevice.setState(mockDevice.getInitialState());

@@ -46,9 +46,11 @@ export function Toast({
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-1 rounded-control bg-text py-1 pl-4 pr-1">
-      <Text variant="label" color="background" className="grow basis-36 py-2">
-        {message}
-      </Text>
+      <View className="grow basis-36 py-2">
+        <Text variant="label" color="background">
+          {message}
+        </Text>
+      </View>
       {action && (
         <TextButton
           {...action}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinWithCommas } from '../../utils/text';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -24,15 +25,18 @@ export function ThumbnailRow({
   children,
   ...touchableProps
 }: ThumbnailRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       {...touchableProps}
       label={joinWithCommas(title, subtitle, spokenText)}
       className="flex-row items-center gap-3 p-3"
     >
-      <View className="h-16 w-16 overflow-hidden rounded-tile bg-border">
-        <Photo uri={photoUri} placeholderIcon={placeholderIcon} />
-      </View>
+      {!hasLargeText && (
+        <View className="h-16 w-16 overflow-hidden rounded-tile bg-border">
+          <Photo uri={photoUri} placeholderIcon={placeholderIcon} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="headline">{title}</Text>
         {subtitle ? (
@@ -42,7 +46,7 @@ export function ThumbnailRow({
         ) : null}
         {children}
       </View>
-      <Icon name="chevron-forward" color="textMuted" size={18} />
+      {!hasLargeText && <Icon name="chevron-forward" color="textMuted" size={18} />}
     </Touchable>
   );
 }

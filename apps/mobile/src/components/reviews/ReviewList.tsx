@@ -16,13 +16,13 @@ export function ReviewList({
   const { formatRating } = useLocale();
   return (
     <View className="px-4">
-      <View className="flex-row items-center gap-3 py-4">
+      <View className="flex-row flex-wrap items-center gap-x-3 py-4">
         {place.rating !== null && (
           <Text aria-hidden variant="display">
             {formatRating(place.rating)}
           </Text>
         )}
-        <View className="flex-1 items-start gap-0.5">
+        <View className="grow basis-44 items-start gap-0.5">
           {place.rating !== null && <Stars rating={place.rating} />}
           <Text variant="label" color="textMuted">
             {reviews.length === 0

@@ -11,7 +11,7 @@ interface SwitchRowProps extends Omit<RowProps, 'accessory'> {
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View className="flex-row items-center pr-4">
+    <View testID="switch-row" className="flex-row items-center pr-4">
       {/* Extends the touch target. A screen reader gets the text from the switch instead. */}
       <Pressable
         aria-hidden

@@ -21,6 +21,7 @@ export function ListScreen<Item>({ header, ...listProps }: ListScreenProps<Item>
   return (
     <Screen>
       <FlashList
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={padding}

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -16,8 +16,9 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
         colors={[colors.backgroundGradientStart, colors.background]}
         style={GRADIENT_STYLE}
       />
-      {/* Edge-to-edge Android does not resize the window, so both platforms need the padding. */}
+      {/* Edge-to-edge Android does not resize the window. On iOS the scroll view adjusts itself. */}
       <KeyboardAvoidingView
+        enabled={Platform.OS === 'android'}
         behavior="padding"
         style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
       >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Text } from '../ui/Text';
 import { BackButton } from './BackButton';
 
@@ -16,20 +17,27 @@ export function ScreenHeader({
   hasBackButton = false,
   accessory,
 }: ScreenHeaderProps): ReactNode {
-  return (
-    <View className="flex-row flex-wrap items-center justify-between gap-3 pt-4">
-      {hasBackButton && <BackButton />}
-      <View className="min-h-11 shrink grow justify-center">
-        <Text role="heading" variant="display">
-          {title}
+  const hasLargeText = useHasLargeText();
+  const heading = (
+    <>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="label" color="textMuted">
+          {subtitle}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="label" color="textMuted">
-            {subtitle}
-          </Text>
-        )}
+      )}
+    </>
+  );
+  return (
+    <View className="pt-4">
+      <View className="flex-row items-center justify-between gap-3">
+        {hasBackButton && <BackButton />}
+        {!hasLargeText && <View className="min-h-11 flex-1 justify-center">{heading}</View>}
+        {accessory}
       </View>
-      {accessory}
+      {hasLargeText && heading}
     </View>
   );
 }

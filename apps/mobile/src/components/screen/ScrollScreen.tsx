@@ -7,7 +7,11 @@ export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
   const padding = useContentPadding();
   return (
     <Screen>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+      >
         <View className="grow gap-4" style={padding}>
           {children}
         </View>

@@ -32,7 +32,7 @@ export function Banner({
       className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-tile px-4"
       style={{ backgroundColor: colors[background] }}
     >
-      <View className="shrink grow basis-44 flex-row items-center gap-2 py-3">
+      <View className="grow basis-44 flex-row items-center gap-2 py-3">
         <Icon name={icon} color={foreground} size={18} />
         <Text variant="label" color={foreground} isBold>
           {message}

@@ -30,7 +30,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isBusy}
       {...props}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${isCompact ? '' : 'min-h-14'} ${className}`}
+      className={`max-w-full shrink flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${isCompact ? '' : 'min-h-14'} ${className}`}
       style={{ backgroundColor: colors[background] }}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}

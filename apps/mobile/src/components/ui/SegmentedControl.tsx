@@ -28,7 +28,7 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`shrink grow items-center justify-center rounded-card px-3 py-2 ${isSelected ? 'bg-primaryContainer' : 'bg-surface'}`}
+            className={`shrink items-center justify-center rounded-card px-3 py-2 ${option.icon ? '' : 'grow'} ${isSelected ? 'bg-primaryContainer' : 'bg-surface'}`}
           >
             {option.icon ? (
               <Icon name={option.icon} color={color} />

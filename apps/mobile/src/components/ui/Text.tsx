@@ -5,9 +5,15 @@ import { getFontStyle } from '../../theme/fonts';
 import type { ColorRole } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const VARIANTS = {
-  display: { className: 'text-display', isBold: true },
-  title: { className: 'text-title', isBold: true },
+type TextVariant = 'display' | 'title' | 'headline' | 'body' | 'label' | 'caption';
+
+const VARIANTS: Record<
+  TextVariant,
+  { className: string; isBold: boolean; ramp?: NativeTextProps['dynamicTypeRamp'] }
+> = {
+  // The ramps let iOS scale headings less than body text, as Android does by itself.
+  display: { className: 'text-display', isBold: true, ramp: 'title1' },
+  title: { className: 'text-title', isBold: true, ramp: 'title3' },
   headline: { className: 'text-headline', isBold: true },
   body: { className: 'text-body', isBold: false },
   label: { className: 'text-label', isBold: false },
@@ -15,7 +21,7 @@ const VARIANTS = {
 };
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
-  variant?: keyof typeof VARIANTS;
+  variant?: TextVariant;
   color?: ColorRole;
   isBold?: boolean;
 }
@@ -31,8 +37,9 @@ export function Text({
   const { language } = useLocale();
   return (
     <NativeText
+      dynamicTypeRamp={VARIANTS[variant].ramp}
       {...props}
-      className={`max-w-full shrink ${VARIANTS[variant].className} ${className}`}
+      className={`min-w-0 max-w-full shrink ${VARIANTS[variant].className} ${className}`}
       style={{ color: colors[color], ...getFontStyle(language, isBold) }}
     />
   );

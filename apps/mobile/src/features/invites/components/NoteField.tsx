@@ -18,6 +18,8 @@ export function NoteField(): ReactNode {
   return (
     <TextField
       multiline
+      // The input grows instead, so that the screen scrolls its caret above the keyboard.
+      scrollEnabled={false}
       label={t('invites.note')}
       hint={t('common.usage', { used: countCharacters(field.value), limit: MAX_NOTE_LENGTH })}
       value={field.value}

@@ -22,7 +22,7 @@ export function NearbyTitle({
   const { formatDistance } = useLocale();
   return (
     <View className="flex-row flex-wrap items-end justify-between gap-2">
-      <View className="shrink grow basis-52">
+      <View className="grow basis-52">
         <Touchable
           label={joinWithCommas(location.name, t('location.set'))}
           onPress={() => router.navigate('/set-location')}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 import { ButtonField } from '../../../components/form/ButtonField';
 import { PlaceResultCard } from '../../../components/place/PlaceResultCard';
 import { ProviderAttribution } from '../../../components/place/ProviderAttribution';
@@ -74,8 +75,14 @@ export function NearbyScreen(): ReactNode {
         )
       }
       ListFooterComponent={<ProviderAttribution places={search.places} />}
-      refreshing={search.isRefreshing}
-      onRefresh={() => void search.refreshResults()}
+      refreshControl={
+        <RefreshControl
+          // On Android the control would take downward drags from the map.
+          enabled={viewMode === 'list'}
+          refreshing={search.isRefreshing}
+          onRefresh={() => void search.refreshResults()}
+        />
+      }
     />
   );
 }

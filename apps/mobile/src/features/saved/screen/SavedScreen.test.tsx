@@ -3,7 +3,7 @@ import {
   advanceTime,
   flushPendingWork,
   pressButton,
-  pressControl,
+  pressTab,
   swipeRow,
 } from '../../../../test/actions';
 import { buildCollection, buildPlaces, buildSavedPlaces } from '../../../../test/factories';
@@ -100,7 +100,7 @@ describe('the free limit', () => {
 
     await pressButton('Remove Place 2 from Saved');
     await pressButton('Save Place 1');
-    await pressControl('tab', 'Saved');
+    await pressTab('Saved');
 
     expect(screen.getByText('10/10')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
@@ -115,7 +115,7 @@ describe('the free limit', () => {
 
     await pressButton('Save Place 1');
     await pressButton('Close');
-    await pressControl('tab', 'Saved');
+    await pressTab('Saved');
 
     expect(screen.getByText('14/10')).toBeVisible();
   });

@@ -1,29 +1,24 @@
-import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Slider } from '../../../components/form/Slider';
 import { Row } from '../../../components/rows/Row';
 import { Button } from '../../../components/ui/Button';
 import { TextButton } from '../../../components/ui/TextButton';
 import { useSetting } from '../../../hooks/useSetting';
 import { useLocale } from '../../../i18n/LocaleProvider';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { useSearchRadius } from '../../location/hooks/useSearchRadius';
 import { useFeatureGate } from '../../subscription/hooks/useFeatureGate';
 import { PREMIUM_LIMITS } from '../../subscription/model/tierLimits';
 
 const MIN_RADIUS_KM = 1;
-const SLIDER_STYLE = { height: 44 };
 
 export function RadiusRow(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatDistance } = useLocale();
   const [, setRadiusKm] = useSetting('radiusKm');
   const { radiusM, maxRadiusM, isDefault } = useSearchRadius();
   const { isLocked, openPaywall } = useFeatureGate('wideRadius');
-  const radiusKm = Math.max(MIN_RADIUS_KM, radiusM / 1000);
-  const maxRadiusKm = maxRadiusM / 1000;
   const distance = formatDistance(radiusM);
 
   return (
@@ -35,19 +30,13 @@ export function RadiusRow(): ReactNode {
       />
       <View className="gap-1 px-4 pb-4">
         <Slider
-          aria-label={t('settings.radius')}
-          aria-valuenow={radiusKm}
-          aria-valuetext={distance}
-          minimumValue={MIN_RADIUS_KM}
-          maximumValue={PREMIUM_LIMITS.maxRadiusKm}
-          upperLimit={maxRadiusKm}
-          step={1}
-          value={radiusKm}
-          onValueChange={(value) => setRadiusKm(Math.min(value, maxRadiusKm))}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.primary}
-          style={SLIDER_STYLE}
+          label={t('settings.radius')}
+          value={Math.max(MIN_RADIUS_KM, radiusM / 1000)}
+          valueText={distance}
+          minValue={MIN_RADIUS_KM}
+          maxValue={maxRadiusM / 1000}
+          trackEndValue={PREMIUM_LIMITS.maxRadiusKm}
+          onChange={setRadiusKm}
         />
         {isLocked && (
           <Button

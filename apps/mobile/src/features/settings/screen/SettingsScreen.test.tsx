@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { pressButton, pressControl } from '../../../../test/actions';
+import { dragSlider, pressButton, pressControl, pressTab } from '../../../../test/actions';
 import { fakeDevice } from '../../../../test/fakeDevice';
 import { renderApp } from '../../../../test/renderApp';
 import { THEMES } from '../../../theme/theme';
@@ -46,16 +46,26 @@ it('marks exactly one travel mode as selected', async () => {
 
 it('searches once, with the final radius, after the slider has moved on premium', async () => {
   const { services } = await renderApp({ isPremium: true });
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
 
-  fireEvent(screen.getByLabelText('Search radius'), 'valueChange', 10);
-  fireEvent(screen.getByLabelText('Search radius'), 'valueChange', 25);
-  await pressControl('tab', 'Nearby');
+  dragSlider(10);
+  dragSlider(25);
+  await pressTab('Nearby');
 
   expect(services.placesApi.searchPlaces.mock.calls).toMatchObject([
     [{ radiusM: 833 }],
     [{ radiusM: 25_000 }],
   ]);
+});
+
+it('adjusts the radius with a screen reader gesture', async () => {
+  await renderApp({ url, settings: { radiusKm: 3 } });
+
+  fireEvent(screen.getByLabelText('Search radius'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(screen.getByLabelText('Search radius')).toHaveAccessibilityValue({ text: '4 km' });
 });
 
 it('resets the radius to ten minutes', async () => {

@@ -92,14 +92,12 @@ it('ignores a refresh that started before the purchase and answers after it', as
 
 it('restores a subscription', async () => {
   const { services } = await renderApp({ url });
-  jest
-    .spyOn(services.billing, 'restorePurchases')
-    .mockResolvedValue({
-      tier: 'yearly',
-      expiresAt: null,
-      willRenew: true,
-      lastCheckedAt: '2027-02-08T12:00Z',
-    });
+  jest.spyOn(services.billing, 'restorePurchases').mockResolvedValue({
+    tier: 'yearly',
+    expiresAt: null,
+    willRenew: true,
+    lastCheckedAt: '2027-02-08T12:00Z',
+  });
 
   await pressButton('Restore purchases');
 
