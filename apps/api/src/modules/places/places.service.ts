@@ -7,16 +7,10 @@ import type {
   Place,
   SearchRequest,
 } from '@hereabouts/shared/contract';
+import { getDefaultRankBy } from '@hereabouts/shared/ranking';
 import { Inject, Injectable } from '@nestjs/common';
 import { PLACES_SOURCE, type PlacesSource } from './places-source';
 import { selectSearchResults } from './search-results';
-
-// A source returns one page, so ranking by distance gives the same places at any wider radius.
-const MAX_DISTANCE_RANKING_RADIUS_M = 1000;
-
-function getDefaultRankBy(radiusM: number): SearchRequest['rankBy'] {
-  return radiusM <= MAX_DISTANCE_RANKING_RADIUS_M ? 'distance' : 'popularity';
-}
 
 @Injectable()
 export class PlacesService {

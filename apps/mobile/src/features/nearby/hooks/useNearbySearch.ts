@@ -1,4 +1,5 @@
 import type { Place } from '@hereabouts/shared/contract';
+import { getDefaultRankBy } from '@hereabouts/shared/ranking';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useNow } from '../../../hooks/useNow';
@@ -7,8 +8,6 @@ import { type ActiveLocation, useActiveLocation } from '../../location/hooks/use
 import { type SearchRadius, useSearchRadius } from '../../location/hooks/useSearchRadius';
 import { applyFilters, type FilteredPlaces, type NearbyFilters } from '../model/applyFilters';
 
-// Ranked by distance, the provider returns the same 20 places however wide the radius is.
-const MAX_DISTANCE_RANKED_RADIUS_M = 1000;
 const NO_PLACES: FilteredPlaces = { places: [], hiddenUnknownCount: 0 };
 
 export interface NearbySearch extends FilteredPlaces {
@@ -34,7 +33,7 @@ export function useNearbySearch(filters: NearbyFilters): NearbySearch {
     widenedSearchKey === searchKey
       ? { ...configuredRadius, radiusM: configuredRadius.maxRadiusM, isDefault: false }
       : configuredRadius;
-  const rankBy = radius.radiusM <= MAX_DISTANCE_RANKED_RADIUS_M ? 'distance' : 'popularity';
+  const rankBy = getDefaultRankBy(radius.radiusM);
   const query = usePlaceSearchQuery(
     searchCenter && { ...searchCenter, radiusM: radius.radiusM, rankBy },
   );
