@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { IANAZone, SystemZone } from 'luxon';
 
 // An epoch minute counts minutes since 1970-01-01 00:00 UTC. A wall minute counts them since
 // 1970-01-01 00:00 on a zone's wall clock, so its days are always 1,440 minutes long.
@@ -8,8 +8,14 @@ export const MINUTES_PER_DAY = 1440;
 
 const dailyOffsetsByZone = new Map<string, Map<number, number>>();
 
+/** An old phone lacks zones that were added or renamed since its release, such as Europe/Kyiv. */
+export function isSupportedTimezone(timezone: string): boolean {
+  return IANAZone.create(timezone).isValid;
+}
+
 function readOffset(epochMinute: number, timezone: string): number {
-  return IANAZone.create(timezone).offset(epochMinute * MS_PER_MINUTE);
+  const zone = isSupportedTimezone(timezone) ? IANAZone.create(timezone) : SystemZone.instance;
+  return zone.offset(epochMinute * MS_PER_MINUTE);
 }
 
 // Each `readOffset` calls Intl, which is slow on Hermes.

@@ -1,6 +1,7 @@
 import {
   convertToEpochMinute,
   convertToWallMinute,
+  isSupportedTimezone,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
 } from '../time-zone';
@@ -22,7 +23,7 @@ const LOOKAHEAD_MINUTES = 15 * MINUTES_PER_DAY;
 export function getScheduledStatus(place: PlaceHours, instant: Date): OpenStatus {
   const { timezone } = place;
   const wallMinute = convertToWallMinute(instant, timezone);
-  if (!hasKnownHoursAt(place, wallMinute)) {
+  if (!isSupportedTimezone(timezone) || !hasKnownHoursAt(place, wallMinute)) {
     return { state: 'unknown', nextChangeAt: null };
   }
 

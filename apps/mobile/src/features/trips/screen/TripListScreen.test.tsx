@@ -37,6 +37,12 @@ it.each([
   );
 });
 
+it('lists a trip in a zone that the phone does not support', async () => {
+  await renderApp({ url: '/trips', trips: [buildTrip([], { timezone: 'Europe/Unsupported' })] });
+
+  expect(screen.getByRole('heading', { name: 'Upcoming' })).toBeVisible();
+});
+
 it('makes no API request', async () => {
   const { services } = await renderApp({ url: '/trips', trips: [buildTrip(buildPlaces(2))] });
 
