@@ -105,6 +105,10 @@ function checkAndroidProject(): void {
   assertMatches(manifest, blockedPattern, BLOCKED_ANDROID_PERMISSIONS);
   assertIncludes(manifest, `geo.API_KEY" android:value="${ANDROID_MAPS_KEY}"`);
   assertMatches('android/app/src/main/res/xml/locales_config.xml', /name="(.+)"/g, LANGUAGES);
+  for (const resourceName of ['backup_rules', 'data_extraction_rules']) {
+    assertIncludes(manifest, `"@xml/${resourceName}"`);
+    assertIncludes(`android/app/src/main/res/xml/${resourceName}.xml`, 'path="offline-photos"');
+  }
   assertIncludes('android/gradle.properties', 'AsyncStorage_db_size_in_MB=200');
 }
 

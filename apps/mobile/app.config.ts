@@ -67,6 +67,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       // Mods run in reverse order, so this precedes the plugins whose additions it removes.
       './plugins/withoutUnusedIosCapabilities',
       ['./plugins/withAsyncStorageSize', { sizeMb: ANDROID_DATABASE_SIZE_MB }],
+      './plugins/withAndroidBackupRules',
       'expo-router',
       // An app built with Xcode 27 crashes at launch without the scene lifecycle.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -16,6 +16,7 @@ function getDetailsKey(placeId: string): string {
   return `hereabouts.offlineDetails.v1.${placeId}`;
 }
 
+// plugins/withAndroidBackupRules.ts names the parent directory too.
 function getPlaceDirectory(placeId: string): string {
   return `offline-photos/${placeId}`;
 }
