@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import type { ColorScheme } from '../src/theme/theme';
 import { createEmitter } from './fakes/createEmitter';
 
-export interface DeviceSettings {
+interface DeviceSettings {
   colorScheme: ColorScheme;
   languageCode: string;
   timeZone: string;

@@ -14,7 +14,7 @@ export const TEST_API_KEY = 'test-google-key';
 /** A circle in Lisbon that contains the places of the Google fixtures. */
 export const SEARCH_AREA = { lat: 38.71, lng: -9.14, radiusM: 800 };
 
-export interface TestApi {
+interface TestApi {
   http: supertest.Agent;
   google: GoogleMock;
   placesSource: GooglePlacesSource;

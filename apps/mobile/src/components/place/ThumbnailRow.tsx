@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { Photo } from './Photo';
 
-export interface ThumbnailRowProps extends Omit<TouchableProps, 'label'> {
+interface ThumbnailRowProps extends Omit<TouchableProps, 'label'> {
   title: string;
   subtitle?: string;
   photoUri: string | undefined;

@@ -1,6 +1,6 @@
 import type { AppServices } from '../../../services/AppServices';
 
-export type AlertPermission = 'preciseLocation' | 'backgroundLocation' | 'notifications';
+type AlertPermission = 'preciseLocation' | 'backgroundLocation' | 'notifications';
 
 export async function hasAlertPermissions({ location, notifier }: AppServices): Promise<boolean> {
   return (

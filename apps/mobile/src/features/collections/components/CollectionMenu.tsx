@@ -5,7 +5,6 @@ import { ConfirmSheet } from '../../../components/overlay/ConfirmSheet';
 import { MenuButton } from '../../../components/overlay/MenuButton';
 import { type Collection, deleteCollection } from '../../../stores/collectionsStore';
 import { useStores } from '../../../stores/StoresContext';
-import { goBack } from '../../../utils/navigation';
 import { useFeatureGate } from '../../subscription/hooks/useFeatureGate';
 
 export function CollectionMenu({
@@ -19,7 +18,7 @@ export function CollectionMenu({
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function confirmDeletion(): void {
-    goBack();
+    router.dismissTo('/saved');
     deleteCollection(stores.collections, id);
   }
 

@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/overlay/ConfirmSheet';
 import { Button } from '../../../components/ui/Button';
 import { deleteInvite } from '../../../stores/invitesStore';
 import { useStores } from '../../../stores/StoresContext';
-import { goBack } from '../../../utils/navigation';
 
 export function DeleteDraftButton({ inviteId }: { inviteId: string }): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function DeleteDraftButton({ inviteId }: { inviteId: string }): ReactNode
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion(): void {
-    goBack();
+    router.dismissTo('/invites');
     deleteInvite(stores.invites, inviteId);
   }
 

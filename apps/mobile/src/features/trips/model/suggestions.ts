@@ -10,7 +10,7 @@ const PRIOR_RATING = 4;
 const PRIOR_WEIGHT = 50;
 const MAX_RECOMMENDATION_COUNT = 10;
 
-export interface Recommendation {
+interface Recommendation {
   place: Place;
   /** The reason: the user has `savedCount` saved places in `category`. */
   category: Category;

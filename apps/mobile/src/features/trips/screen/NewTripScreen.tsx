@@ -75,7 +75,11 @@ export function NewTripScreen(): ReactNode {
           )}
         />
         <DateRangeFields />
-        <Button label={t('trips.create')} onPress={() => void submitForm()} />
+        <Button
+          label={t('trips.create')}
+          disabled={form.formState.isSubmitting || form.formState.isSubmitSuccessful}
+          onPress={() => void submitForm()}
+        />
       </ScrollScreen>
     </FormProvider>
   );
