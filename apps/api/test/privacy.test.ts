@@ -29,7 +29,10 @@ describe('privacy', () => {
     const { http, google, logEntries } = await startTestApi();
     google.setJsonResponse(buildGoogleError('INVALID_ARGUMENT', `Invalid value: ${value}`), 400);
 
-    const response = await http.get('/v1/places').query({ ...SEARCH_AREA, query: 'private query' });
+    const response = await http
+      .get('/v1/places')
+      .query({ ...SEARCH_AREA, query: 'private query' })
+      .expect(502);
 
     expect(JSON.stringify([response.headers, response.text, logEntries])).not.toContain(value);
   });

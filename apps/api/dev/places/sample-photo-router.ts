@@ -7,8 +7,6 @@ const BASE_PATH = '/sample-photos';
 const PHOTO_HEADERS = {
   'Cache-Control': 'public, max-age=86400',
   'Content-Type': 'image/jpeg',
-  // The browser preview runs on another origin.
-  'Cross-Origin-Resource-Policy': 'cross-origin',
 };
 
 export function buildSamplePhotoUrl({ photoRef, widthPx }: PhotoRequest): string {
