@@ -13,13 +13,21 @@ test('pages the carousel with a swipe', async ({ page }) => {
   await expect(page.getByText('2 / 4')).toBeVisible();
 });
 
-test('pages the gallery with a swipe and with its button', async ({ page }) => {
+test('pages the gallery with its button', async ({ page }) => {
   await page.getByRole('button', { name: 'Open photo 1 of 4' }).click();
 
   await page.getByRole('button', { name: 'Next photo' }).click();
+
+  await expect(page.getByText('2 / 4')).toBeVisible();
+});
+
+test('pages the gallery with a swipe', async ({ page }) => {
+  await page.getByRole('button', { name: 'Open photo 1 of 4' }).click();
+  await expect(page.getByRole('button', { name: 'Close gallery' })).toBeVisible();
+
   await swipeElement(page.locator('#root'), { deltaX: -300 });
 
-  await expect(page.getByText('3 / 4')).toBeVisible();
+  await expect(page.getByText('2 / 4')).toBeVisible();
 });
 
 test('closes the gallery with a vertical swipe', async ({ page }) => {

@@ -10,7 +10,10 @@ export function findSmallTargets(): string[] {
       // The whole row of a switch toggles it.
       const target = control.closest('[data-testid=switch-row]') ?? control;
       const { width, height } = target.getBoundingClientRect();
-      return target.checkVisibility() && Math.round(Math.min(width, height)) < 44;
+      return (
+        target.checkVisibility({ visibilityProperty: true }) &&
+        Math.round(Math.min(width, height)) < 44
+      );
     })
     .map((control) => control.getAttribute('aria-label') ?? control.outerHTML);
 }
@@ -44,7 +47,10 @@ export function findOverflowingTexts(): string[] {
   // react-native-web renders each Text with this attribute.
   return Array.from(document.querySelectorAll('div[dir=auto], h1[dir=auto]'))
     .filter(
-      (text) => text.checkVisibility() && text.ariaHidden !== 'true' && text.textContent !== '',
+      (text) =>
+        text.checkVisibility({ visibilityProperty: true }) &&
+        text.ariaHidden !== 'true' &&
+        text.textContent !== '',
     )
     .filter(isOverflowing)
     .map((text) => text.textContent);

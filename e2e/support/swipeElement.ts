@@ -6,7 +6,6 @@ const STEP_COUNT = 100;
 /** Swipes through the element's centre with touch events; a mouse drag would also click it. */
 export async function swipeElement(locator: Locator, { deltaX = 0, deltaY = 0 }): Promise<void> {
   const page = locator.page();
-  await page.addStyleTag({ content: '* { overscroll-behavior: none }' });
   const center = await locator.evaluate((element) => {
     const { left, top, width, height } = element.getBoundingClientRect();
     return { x: left + width / 2, y: top + height / 2 };

@@ -4,6 +4,7 @@ import { createFakeGeofencer } from '../test/fakes/createFakeGeofencer';
 import { createFakeLocation } from '../test/fakes/createFakeLocation';
 import { createFakeNetwork } from '../test/fakes/createFakeNetwork';
 import { createFakeNotifier } from '../test/fakes/createFakeNotifier';
+import { addPreviewStyles } from './addPreviewStyles';
 import { createDevServices } from './createDevServices';
 import { emulateFontScale } from './emulateFontScale';
 import { createFakeBrowserContacts } from './fakes/createFakeBrowserContacts';
@@ -24,6 +25,7 @@ const notifier = createFakeNotifier();
 window.addEventListener('offline', () => network.setOffline(true));
 window.addEventListener('online', () => network.setOffline(false));
 
+addPreviewStyles();
 emulateFontScale(Number(sessionStorage.getItem(FONT_SCALE_KEY) ?? 1));
 
 startApp({

@@ -12,7 +12,7 @@ export function emulateFontScale(fontScale: number): void {
       `.text-${variant}:not([role=tab] *) { font-size: ${fontSize}; line-height: ${lineHeight} }`,
     );
   }
-  document.adoptedStyleSheets = [styleSheet];
+  document.adoptedStyleSheets.push(styleSheet);
 
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });

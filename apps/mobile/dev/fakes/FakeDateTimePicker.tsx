@@ -25,6 +25,7 @@ export function FakeDateTimePicker({
       }}
       style={{
         colorScheme,
+        color: 'CanvasText',
         minHeight: 48,
         padding: '0 16px',
         borderRadius: 14,

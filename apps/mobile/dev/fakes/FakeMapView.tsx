@@ -1,11 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { Coordinates } from '@hereabouts/shared/geo';
+import { type Coordinates, METERS_PER_LATITUDE_DEGREE } from '@hereabouts/shared/geo';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../src/services/interfaces/MapView';
 import { THEMES } from '../../src/theme/theme';
 
-const METRES_PER_DEGREE = 111_320;
 const PIN_TARGET_SIZE = 44;
 
 function StreetGrid({ colorScheme }: Pick<MapViewProps, 'colorScheme'>): ReactNode {
@@ -39,7 +38,7 @@ export function FakeMapView({
 }: MapViewProps): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 350, height: 350 });
   const latPerPixel =
-    (2 * radiusM) / METRES_PER_DEGREE / (Math.min(width, height) - PIN_TARGET_SIZE);
+    (2 * radiusM) / METERS_PER_LATITUDE_DEGREE / (Math.min(width, height) - PIN_TARGET_SIZE);
   const lngPerPixel = latPerPixel / Math.cos((center.lat * Math.PI) / 180);
 
   function getPinOffset({ lat, lng }: Coordinates): { left: number; top: number } {
