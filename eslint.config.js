@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const MOBILE_SOURCE = 'apps/mobile/src';
@@ -57,11 +57,13 @@ const FRAMEWORK_IMPORTS = {
 const APIS_MISSING_FROM_HERMES = [
   { property: 'toSorted' },
   { property: 'formatRange' },
+  { property: 'formatRangeToParts' },
   { property: 'formatToParts' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
   ...[
+    'DurationFormat',
     'RelativeTimeFormat',
     'ListFormat',
     'Segmenter',

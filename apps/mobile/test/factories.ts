@@ -1,5 +1,5 @@
 import type { Place } from '@hereabouts/shared/contract';
-import type { Coordinates } from '@hereabouts/shared/geo';
+import { type Coordinates, METERS_PER_LATITUDE_DEGREE } from '@hereabouts/shared/geo';
 import { buildDailyPeriods, buildDestination, buildPlace } from '@hereabouts/shared/test/factories';
 import { SAMPLE_LOCATION } from '../dev/sampleData';
 import type { Collection } from '../src/stores/collectionsStore';
@@ -10,14 +10,13 @@ import type { Trip } from '../src/stores/tripsStore';
 
 export * from '@hereabouts/shared/test/factories';
 
-const METRES_PER_DEGREE = 111_320;
 const MONDAY_INDEX = 1;
 
 export const TOKYO = buildDestination();
 
 /** The default origin is the fake device's position. */
 export function offsetNorth(distanceM: number, origin: Coordinates = SAMPLE_LOCATION): Coordinates {
-  return { lat: origin.lat + distanceM / METRES_PER_DEGREE, lng: origin.lng };
+  return { lat: origin.lat + distanceM / METERS_PER_LATITUDE_DEGREE, lng: origin.lng };
 }
 
 /** Returns "Place 1", "Place 2" and so on, `spacingM` apart in a line north of the device. */

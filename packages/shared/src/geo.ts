@@ -5,6 +5,8 @@ export interface Coordinates {
   lng: number;
 }
 
+export const METERS_PER_LATITUDE_DEGREE = 111_320;
+
 export const TRAVEL_MODES = ['walk', 'drive'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
 
@@ -12,7 +14,7 @@ const SPEED_M_PER_MINUTE: Record<TravelMode, number> = {
   walk: 5000 / 60,
   drive: 30_000 / 60,
 };
-const DEFAULT_REACH_MINUTES = 10;
+const DEFAULT_TRAVEL_MINUTES = 10;
 const MAX_TRAVEL_MINUTES = 180;
 
 export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
@@ -21,7 +23,7 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
 
 /** Returns the distance covered in ten minutes. */
 export function getDefaultRadiusM(travelMode: TravelMode): number {
-  return Math.round(SPEED_M_PER_MINUTE[travelMode] * DEFAULT_REACH_MINUTES);
+  return Math.round(SPEED_M_PER_MINUTE[travelMode] * DEFAULT_TRAVEL_MINUTES);
 }
 
 /** Returns at least 1, or null above three hours, where a straight-line estimate misleads. */

@@ -21,7 +21,7 @@ export function NowProvider({ children }: { children: ReactNode }): ReactNode {
   return <NowContext value={now}>{children}</NowContext>;
 }
 
-/** Returns the time, renewed at the start of each minute and on foreground. */
+/** Returns the time, updated at the start of each minute and on foreground. */
 export function useNow(): Date {
   return useRequiredContext(NowContext, 'NowContext');
 }

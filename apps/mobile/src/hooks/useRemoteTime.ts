@@ -6,8 +6,9 @@ import { useNow } from './useNow';
 export function useRemoteTime(timezone: string): string | null {
   const { deviceTimezone, formatTime } = useLocale();
   const now = useNow();
-  const { minuteOfDay } = getLocalTime(now, timezone);
-  return minuteOfDay === getLocalTime(now, deviceTimezone).minuteOfDay
+  const { date, minuteOfDay } = getLocalTime(now, timezone);
+  const deviceTime = getLocalTime(now, deviceTimezone);
+  return date === deviceTime.date && minuteOfDay === deviceTime.minuteOfDay
     ? null
     : formatTime(minuteOfDay);
 }

@@ -13,7 +13,7 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        // Google bills every request, and held hours stay correct as time passes.
+        // Google bills every request, and cached hours stay correct as time passes.
         staleTime: 60 * MS_PER_MINUTE,
         gcTime: 60 * MS_PER_MINUTE,
         refetchOnWindowFocus: false,

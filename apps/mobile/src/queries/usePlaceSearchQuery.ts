@@ -20,7 +20,7 @@ export function usePlaceSearchQuery(search: PlaceSearch | null): UseQueryResult<
   });
 }
 
-/** Returns the newest copy of a place among the search results that are already held. */
+/** Returns the newest copy of a place among the search results that are already cached. */
 export function findSearchResult(queryClient: QueryClient, placeId: string): Place | undefined {
   return queryClient
     .getQueriesData<Place[]>({ queryKey: [QUERY_NAME] })

@@ -14,7 +14,7 @@ export function normalizeWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
 
-/** Counts code points after composition, so that an emoji or an accented letter counts once. */
+/** Counts code points after NFC normalization. */
 export function countCharacters(text: string): number {
   return Array.from(text.normalize('NFC')).length;
 }

@@ -72,7 +72,7 @@ describe('with current periods', () => {
     expect(getDayHours(place, MONDAY)).toMatchObject({
       ranges: [buildRange(12, 15)],
       isSpecial: true,
-      isUsual: false,
+      isRegular: false,
     });
   });
 
@@ -81,6 +81,6 @@ describe('with current periods', () => {
   });
 
   it('marks later dates as usual hours', () => {
-    expect(getDayHours(place, '2027-02-15').isUsual).toBe(true);
+    expect(getDayHours(place, '2027-02-15').isRegular).toBe(true);
   });
 });

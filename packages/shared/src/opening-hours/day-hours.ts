@@ -18,7 +18,7 @@ export interface DayHours {
   /** The provider reports exceptional hours, as on a holiday. */
   isSpecial: boolean;
   /** The date is outside `currentPeriods`, so the hours are those of a regular week. */
-  isUsual: boolean;
+  isRegular: boolean;
 }
 
 const NOON_MINUTE = MINUTES_PER_DAY / 2;
@@ -57,6 +57,6 @@ export function getDayHours(place: PlaceHours, date: CalendarDate): DayHours {
     ranges,
     isOpenAllDay: ranges.some((range) => range.closeMinute - range.openMinute === MINUTES_PER_DAY),
     isSpecial: place.currentPeriods?.specialDates.includes(date) ?? false,
-    isUsual: !hasCurrentHoursAt(place, dayStart),
+    isRegular: !hasCurrentHoursAt(place, dayStart),
   };
 }

@@ -87,21 +87,22 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          className="gap-3 px-5"
-          style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
-        >
-          <View className="flex-row items-center justify-between gap-3">
+      <BottomSheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        stickyHeaderIndices={[0]}
+      >
+        <View>
+          <View className="flex-row items-center justify-between gap-3 bg-background px-5 pb-3">
             <Text role="heading" variant="title">
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
+        </View>
+        <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}>
           {children}
         </View>
       </BottomSheetScrollView>

@@ -1,7 +1,8 @@
 import { Image, type ImageProps } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon, type IconName } from '../ui/Icon';
 
@@ -18,6 +19,10 @@ export function Photo({ uri, placeholderIcon, ...imageProps }: PhotoProps): Reac
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string>();
   const hasPhoto = Boolean(uri) && uri !== failedUri;
+  const { network } = useServices();
+
+  useEffect(() => network.onChange(() => setFailedUri(undefined)), [network]);
+
   return (
     <View aria-hidden className="absolute inset-0">
       {hasPhoto && (

@@ -9,7 +9,7 @@ import { Touchable } from '../ui/Touchable';
 import { getCategoryIcon } from './categoryIcons';
 import { Photo } from './Photo';
 import { RatingLabel } from './RatingLabel';
-import { usePlaceFacts } from './usePlaceFacts';
+import { usePlaceLabels } from './usePlaceLabels';
 
 interface PlaceCardProps {
   place: Place;
@@ -36,13 +36,13 @@ export function PlaceCard({
   footer,
   onPress,
 }: PlaceCardProps): ReactNode {
-  const facts = usePlaceFacts(place);
+  const labels = usePlaceLabels(place);
   const buildPhotoUrl = useBuildPhotoUrl();
   const [coverPhotoRef] = place.photoRefs;
   return (
     <Card>
       <Touchable
-        label={joinWithCommas(place.name, facts.spokenText, subtitle, spokenText)}
+        label={joinWithCommas(place.name, labels.spokenText, subtitle, spokenText)}
         onPress={onPress}
       >
         <View className="min-h-44 bg-border p-3 pr-16">
@@ -58,7 +58,7 @@ export function PlaceCard({
             <RatingLabel place={place} />
           </View>
           <Text variant="label" color="textMuted">
-            {joinWithDots(facts.typeAndPrice, subtitle)}
+            {joinWithDots(labels.typeAndPrice, subtitle)}
           </Text>
           {children}
         </View>

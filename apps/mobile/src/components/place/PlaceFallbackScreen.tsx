@@ -1,15 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExploreNearbyAction } from '../../hooks/useExploreNearbyAction';
 import { getErrorKind } from '../../services/interfaces/PlacesApi';
 import { MessageScreen } from '../screen/MessageScreen';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from './QueryFallback';
 
-/** Replaces a screen about a place of which nothing is held yet, as after a deep link. */
+/** Replaces a screen about a place of which nothing is cached yet, as after a deep link. */
 export function PlaceFallbackScreen({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation();
+  const exploreNearbyAction = useExploreNearbyAction();
   return (
     <MessageScreen>
       {getErrorKind(query.error) === 'notFound' ? (
@@ -17,7 +18,7 @@ export function PlaceFallbackScreen({ query }: { query: UseQueryResult }): React
           icon="location-outline"
           title={t('place.unlisted.title')}
           message={t('place.unlisted.message')}
-          action={{ label: t('common.exploreNearby'), onPress: () => router.dismissTo('/') }}
+          action={exploreNearbyAction}
         />
       ) : (
         <QueryFallback query={query} />

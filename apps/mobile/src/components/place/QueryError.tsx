@@ -7,7 +7,7 @@ import { EmptyState } from '../ui/EmptyState';
 
 interface QueryErrorProps {
   query: UseQueryResult;
-  /** A banner leaves room for the content that is already held. */
+  /** A banner leaves room for the content that is already cached. */
   variant: 'banner' | 'full';
   /** Replaces "Couldn't load places". */
   failureTitle?: string;

@@ -54,8 +54,8 @@ export function usePlaceStatus(place: PlaceHours): PlaceStatus {
   function formatChangeTime(changeAt: Date): string {
     const { date, minuteOfDay } = getLocalTime(changeAt, place.timezone);
     const time = formatTime(minuteOfDay);
-    const closesTonight = isOpen && changeAt.getTime() - now.getTime() < MS_PER_DAY;
-    if (date === today || closesTonight) {
+    const closesWithin24Hours = isOpen && changeAt.getTime() - now.getTime() < MS_PER_DAY;
+    if (date === today || closesWithin24Hours) {
       return time;
     }
     const isThisWeek = countDaysBetween(today, date) < DAYS_PER_WEEK;

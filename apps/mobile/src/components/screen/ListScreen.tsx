@@ -12,6 +12,9 @@ interface ListScreenProps<Item> extends FlashListProps<Item> {
 // By default the list scrolls to follow its first visible row when the rows are reordered.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+// How far beyond the screen rows are mounted. Each mounted row requests a billed photo.
+const DRAW_DISTANCE = 200;
+
 function RowGap(): ReactNode {
   return <View className="h-3" />;
 }
@@ -24,6 +27,7 @@ export function ListScreen<Item>({ header, ...listProps }: ListScreenProps<Item>
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={padding}
         ItemSeparatorComponent={RowGap}
         ListHeaderComponent={<View className="gap-4 pb-4">{header}</View>}

@@ -38,7 +38,7 @@ export function Banner({
           {message}
         </Text>
       </View>
-      {action && <TextButton {...action} color={foreground} />}
+      {action && <TextButton {...action} accessibilityHint={message} color={foreground} />}
     </View>
   );
 }

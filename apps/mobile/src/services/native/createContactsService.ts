@@ -18,7 +18,7 @@ function findPrimaryEntry<Entry extends { isPrimary?: boolean }>(
   return entries.find((entry) => entry.isPrimary) ?? entries[0];
 }
 
-function toContact(deviceContact: LegacyContacts.ExistingContact): Contact {
+function mapContact(deviceContact: LegacyContacts.ExistingContact): Contact {
   const phone = findPrimaryEntry(deviceContact.phoneNumbers)?.number ?? null;
   const email = findPrimaryEntry(deviceContact.emails)?.email ?? null;
   const name = [deviceContact.name, deviceContact.company, phone, email].find(Boolean) ?? '';
@@ -32,7 +32,7 @@ async function pickContact(): Promise<ContactPickerResult> {
   }
   const deviceContact = await LegacyContacts.presentContactPickerAsync();
   return deviceContact
-    ? { status: 'picked', contact: toContact(deviceContact) }
+    ? { status: 'picked', contact: mapContact(deviceContact) }
     : { status: 'cancelled' };
 }
 

@@ -16,11 +16,11 @@ interface GeofencingEvent {
   region: NativeRegion;
 }
 
-function toNativeRegion({ id, lat, lng, radiusM }: GeofenceRegion): NativeRegion {
+function mapNativeRegion({ id, lat, lng, radiusM }: GeofenceRegion): NativeRegion {
   return { identifier: id, latitude: lat, longitude: lng, radius: radiusM };
 }
 
-function toGeofenceRegion({
+function mapGeofenceRegion({
   identifier,
   latitude,
   longitude,
@@ -31,7 +31,7 @@ function toGeofenceRegion({
 
 async function replaceRegions(regions: GeofenceRegion[]): Promise<void> {
   if (regions.length > 0) {
-    await Location.startGeofencingAsync(TASK_NAME, regions.map(toNativeRegion));
+    await Location.startGeofencingAsync(TASK_NAME, regions.map(mapNativeRegion));
   } else if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) {
     // On Android, stopGeofencingAsync throws once the background permission is revoked.
     await TaskManager.unregisterTaskAsync(TASK_NAME);
@@ -69,7 +69,7 @@ export function createGeofencer(): Geofencer {
       throw new Error(`Geofencing failed with code ${error.code}: ${error.message}`);
     }
     const isEnter = data.eventType === Location.GeofencingEventType.Enter;
-    await notifyListeners(isEnter ? enterListeners : exitListeners, toGeofenceRegion(data.region));
+    await notifyListeners(isEnter ? enterListeners : exitListeners, mapGeofenceRegion(data.region));
   });
 
   return {

@@ -6,7 +6,7 @@ import type {
   PositionOptions,
 } from '../interfaces/LocationService';
 
-function toForegroundPermission(
+function mapForegroundPermission(
   response: Location.LocationPermissionResponse,
 ): ForegroundPermission {
   if (!response.granted) {
@@ -45,9 +45,9 @@ async function getPosition({ maxAgeMs, timeoutMs }: PositionOptions): Promise<Co
 export function createLocationService(): LocationService {
   return {
     getForegroundPermission: async () =>
-      toForegroundPermission(await Location.getForegroundPermissionsAsync()),
+      mapForegroundPermission(await Location.getForegroundPermissionsAsync()),
     requestForegroundPermission: async () =>
-      toForegroundPermission(await Location.requestForegroundPermissionsAsync()),
+      mapForegroundPermission(await Location.requestForegroundPermissionsAsync()),
     hasBackgroundPermission: async () => (await Location.getBackgroundPermissionsAsync()).granted,
     requestBackgroundPermission: async () =>
       (await Location.requestBackgroundPermissionsAsync()).granted,

@@ -12,9 +12,9 @@ import {
 import { getDevicePosition } from './getDevicePosition';
 
 interface GeofenceSync {
-  /** Registers the regions if the alert places or the alert distance have changed. */
+  /** Registers the regions if the alert places, the alert distance or a permission has changed. */
   syncGeofences: () => Promise<void>;
-  /** Registers the regions in any case, because the position or a permission may have changed. */
+  /** Registers the regions in any case, because the phone may have moved or the OS dropped them. */
   refreshGeofences: () => Promise<void>;
   handleRegionExit: (region: GeofenceRegion) => Promise<void>;
 }
@@ -24,9 +24,6 @@ export function createGeofenceSync({ services, stores }: AppDependencies): Geofe
   let syncedRegionsJson: string | null = null;
 
   async function selectRegions(regions: GeofenceRegion[]): Promise<GeofenceRegion[]> {
-    if (regions.length === 0 || !(await hasAlertPermissions(services))) {
-      return [];
-    }
     if (regions.length <= MAX_REGION_COUNT) {
       return regions;
     }
@@ -37,7 +34,8 @@ export function createGeofenceSync({ services, stores }: AppDependencies): Geofe
   async function registerRegions({ isForced }: { isForced: boolean }): Promise<void> {
     try {
       await stores.hydrateAll();
-      const regions = listAlertRegions(stores);
+      const canAlert = stores.settings.getState().alertsOn && (await hasAlertPermissions(services));
+      const regions = canAlert ? listAlertRegions(stores) : [];
       const regionsJson = JSON.stringify(regions);
       if (isForced || regionsJson !== syncedRegionsJson) {
         await services.geofencer.registerRegions(await selectRegions(regions));

@@ -6,7 +6,7 @@ import { renderPlace } from '../../../../test/renderPlace';
 
 const SWITCH_NAME = 'Alert me nearby';
 
-async function turnAlertOn(): Promise<void> {
+async function enableAlert(): Promise<void> {
   await setSwitch(SWITCH_NAME, true);
   await pressButton('Continue');
 }
@@ -24,12 +24,21 @@ describe('turning an alert on', () => {
   it('saves the place and registers its region', async () => {
     const { services } = await renderPlace({ id: 'cafe', lat: 38.7, lng: -9.1 });
 
-    await turnAlertOn();
+    await enableAlert();
 
     expect(screen.getByRole('button', { name: 'Saved' })).toBeVisible();
     expect(services.geofencer.getRegions()).toEqual([
       { id: 'cafe', lat: 38.7, lng: -9.1, radiusM: 200 },
     ]);
+  });
+
+  it('saves nothing when the explanation is closed', async () => {
+    const { stores } = await renderPlace({});
+
+    await setSwitch(SWITCH_NAME, true);
+    await pressButton('Close');
+
+    expect(stores.savedPlaces.getState().savedPlaces).toEqual([]);
   });
 
   it('opens the Paywall at the free limit of saves', async () => {
@@ -53,7 +62,7 @@ describe('turning an alert on', () => {
       const { services } = await renderPlace({});
       Object.assign(services[serviceName].state, state);
 
-      await turnAlertOn();
+      await enableAlert();
 
       expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();
       expect(screen.getByText(expectedMessage)).toBeVisible();
@@ -67,7 +76,7 @@ describe('with an alert on', () => {
 
   beforeEach(async () => {
     app = await renderPlace({});
-    await turnAlertOn();
+    await enableAlert();
   });
 
   it('cancels the region when the save is removed', async () => {

@@ -47,7 +47,7 @@ export function AlertSwitchRow({
     },
   });
 
-  function turnOn(): void {
+  function enableAlert(): void {
     if (!canEnable()) {
       return;
     }
@@ -65,7 +65,7 @@ export function AlertSwitchRow({
         title={title}
         subtitle={subtitle}
         value={isEnabled && hasPermissions !== false}
-        onChange={(value) => (value ? turnOn() : onChange(false))}
+        onChange={(value) => (value ? enableAlert() : onChange(false))}
       />
       {refusedPermission && !hasPermissions && (
         <View className="px-4 pb-3">

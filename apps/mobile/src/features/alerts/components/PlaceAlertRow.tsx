@@ -9,11 +9,16 @@ import { AlertSwitchRow } from './AlertSwitchRow';
 
 interface PlaceAlertRowProps {
   placeId: string;
-  /** Only a saved place can have an alert. Returns false when the tier's limit prevents the save. */
-  ensureSaved: () => boolean;
+  checkSaveLimit: () => boolean;
+  /** Only a saved place can have an alert, so turning one on saves the place. */
+  ensureSaved: () => void;
 }
 
-export function PlaceAlertRow({ placeId, ensureSaved }: PlaceAlertRowProps): ReactNode {
+export function PlaceAlertRow({
+  placeId,
+  checkSaveLimit,
+  ensureSaved,
+}: PlaceAlertRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useLocale();
   const stores = useStores();
@@ -22,10 +27,11 @@ export function PlaceAlertRow({ placeId, ensureSaved }: PlaceAlertRowProps): Rea
   const [alertDistanceM] = useSetting('alertDistanceM');
 
   function setAlertEnabled(alertEnabled: boolean): void {
-    updateSavedPlace(stores.savedPlaces, placeId, { alertEnabled });
     if (alertEnabled) {
+      ensureSaved();
       setAlertsOn(true);
     }
+    updateSavedPlace(stores.savedPlaces, placeId, { alertEnabled });
   }
 
   return (
@@ -33,7 +39,7 @@ export function PlaceAlertRow({ placeId, ensureSaved }: PlaceAlertRowProps): Rea
       title={t('alerts.placeSwitch')}
       subtitle={t('alerts.placeSwitchHint', { distance: formatDistance(alertDistanceM) })}
       isEnabled={alertsOn && savedPlace?.alertEnabled === true}
-      canEnable={ensureSaved}
+      canEnable={checkSaveLimit}
       onChange={setAlertEnabled}
     />
   );

@@ -24,7 +24,7 @@ export function CollectionNameForm({
 }: CollectionNameFormProps): ReactNode {
   const { t } = useTranslation();
   const { runIfUnlocked } = useFeatureGate('collections');
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { name: initialName },
     mode: 'onChange',
   });
@@ -41,12 +41,12 @@ export function CollectionNameForm({
     },
   });
 
-  const submitForm = handleSubmit(({ name }) =>
-    runIfUnlocked(() => {
-      onSubmit(name.trim());
-      goBack();
-    }),
-  );
+  const isSubmitted = formState.isSubmitting || formState.isSubmitSuccessful;
+  const saveName = handleSubmit(({ name }) => {
+    onSubmit(name.trim());
+    goBack();
+  });
+  const submitForm = (): void => runIfUnlocked(() => void saveName());
 
   return (
     <ScrollScreen>
@@ -61,9 +61,9 @@ export function CollectionNameForm({
         value={field.value}
         error={fieldState.error?.message}
         onChangeText={field.onChange}
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
-      <Button label={t('common.save')} onPress={() => void submitForm()} />
+      <Button label={t('common.save')} disabled={isSubmitted} onPress={submitForm} />
     </ScrollScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/screen/ListScreen';
@@ -6,6 +5,7 @@ import { NotFoundScreen } from '../../../components/screen/NotFoundScreen';
 import { ScreenHeader } from '../../../components/screen/ScreenHeader';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Section } from '../../../components/ui/Section';
+import { useExploreNearbyAction } from '../../../hooks/useExploreNearbyAction';
 import { useSavedPlaces } from '../../../hooks/useSavedPlaces';
 import { CollectionMenu } from '../components/CollectionMenu';
 import { CollectionPlaceCard } from '../components/CollectionPlaceCard';
@@ -14,6 +14,7 @@ import { useCollection } from '../hooks/useCollections';
 
 export function CollectionScreen({ collectionId }: { collectionId: string }): ReactNode {
   const { t } = useTranslation();
+  const exploreNearbyAction = useExploreNearbyAction();
   const collection = useCollection(collectionId);
   const savedPlaces = useSavedPlaces();
   if (!collection) {
@@ -52,7 +53,7 @@ export function CollectionScreen({ collectionId }: { collectionId: string }): Re
           icon="albums-outline"
           title={t('collections.empty.title')}
           message={t('collections.empty.message')}
-          action={{ label: t('common.exploreNearby'), onPress: () => router.dismissTo('/') }}
+          action={exploreNearbyAction}
         />
       }
     />

@@ -5,11 +5,13 @@ import { useStore } from 'zustand';
 import { ListScreen } from '../../../components/screen/ListScreen';
 import { ScreenHeader } from '../../../components/screen/ScreenHeader';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { useExploreNearbyAction } from '../../../hooks/useExploreNearbyAction';
 import { useStores } from '../../../stores/StoresContext';
 import { InviteCard } from '../components/InviteCard';
 
 export function InviteListScreen(): ReactNode {
   const { t } = useTranslation();
+  const exploreNearbyAction = useExploreNearbyAction();
   const { invites } = useStore(useStores().invites);
   return (
     <ListScreen
@@ -24,7 +26,7 @@ export function InviteListScreen(): ReactNode {
           icon="mail-outline"
           title={t('invites.empty.title')}
           message={t('invites.empty.message')}
-          action={{ label: t('common.exploreNearby'), onPress: () => router.navigate('/') }}
+          action={exploreNearbyAction}
         />
       }
     />

@@ -5,6 +5,17 @@ import { renderApp } from '../../../../test/renderApp';
 
 const place = buildPlace({ name: 'Café Amêndoa' });
 
+it.each(['/invites', '/invite/unknown'])(
+  'leads to Nearby from the empty state at %s',
+  async (url) => {
+    const app = await renderApp({ url });
+
+    await pressButton('Explore nearby');
+
+    expect(app.getPathname()).toBe('/');
+  },
+);
+
 it('sends an edited draft', async () => {
   const { stores } = await renderApp({ url: '/invites', invites: [buildInvite(place)] });
   await pressButton(/^Café Amêndoa/);

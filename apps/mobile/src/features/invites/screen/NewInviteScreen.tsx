@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PlaceFallbackScreen } from '../../../components/place/PlaceFallbackScreen';
 import { ScreenHeader } from '../../../components/screen/ScreenHeader';
 import { ScrollScreen } from '../../../components/screen/ScrollScreen';
-import { useHeldPlace } from '../../../hooks/useHeldPlace';
+import { useCachedPlace } from '../../../hooks/useCachedPlace';
 import { usePlaceDetailsQuery } from '../../../queries/usePlaceDetailsQuery';
 import type { PlaceSummary } from '../../../stores/placeSummary';
 import { InviteForm } from '../components/InviteForm';
@@ -23,7 +23,7 @@ function NewInvite({ place }: { place: PlaceSummary }): ReactNode {
 
 export function NewInviteScreen({ placeId }: { placeId: string }): ReactNode {
   const query = usePlaceDetailsQuery(placeId);
-  const { searchResult, summary } = useHeldPlace(placeId);
+  const { searchResult, summary } = useCachedPlace(placeId);
   const place = query.data?.place ?? searchResult ?? summary;
   return place ? <NewInvite key={placeId} place={place} /> : <PlaceFallbackScreen query={query} />;
 }

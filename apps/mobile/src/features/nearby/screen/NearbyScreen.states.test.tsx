@@ -105,7 +105,7 @@ describe('when the request fails', () => {
     expect(screen.getByText('Café Amêndoa')).toBeVisible();
   });
 
-  it('keeps the held results under the error after a refresh', async () => {
+  it('keeps the cached results under the error after a refresh', async () => {
     const { services } = await renderApp({ places });
     services.placesApi.searchPlaces.mockRejectedValue(new PlacesApiError('failed'));
 

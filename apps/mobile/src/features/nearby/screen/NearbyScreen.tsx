@@ -42,6 +42,8 @@ export function NearbyScreen(): ReactNode {
 
   return (
     <ListScreen
+      // The results of another city start at the top.
+      key={search.location.name}
       header={
         <>
           <NearbyTitle
@@ -56,6 +58,14 @@ export function NearbyScreen(): ReactNode {
           />
           <FilterBar search={search} filters={filters} onChange={setFilters} />
           <NearbyNotices search={search} />
+          {search.places.length === 0 && (
+            <NearbyEmptyState
+              search={search}
+              filters={filters}
+              onClearFilters={() => setFilters(DEFAULT_FILTERS)}
+            />
+          )}
+          {search.places.length > 0 && viewMode === 'map' && <NearbyMap search={search} />}
         </>
       }
       data={viewMode === 'list' ? search.places : []}
@@ -63,17 +73,6 @@ export function NearbyScreen(): ReactNode {
       renderItem={({ item }) => (
         <PlaceResultCard place={item} origin={origin} Action={SaveButton} />
       )}
-      ListEmptyComponent={
-        search.places.length > 0 ? (
-          <NearbyMap search={search} />
-        ) : (
-          <NearbyEmptyState
-            search={search}
-            filters={filters}
-            onClearFilters={() => setFilters(DEFAULT_FILTERS)}
-          />
-        )
-      }
       ListFooterComponent={<ProviderAttribution places={search.places} />}
       refreshControl={
         <RefreshControl

@@ -71,6 +71,7 @@ it('keeps the old copy when the refresh request fails', async () => {
   jest.setSystemTime(EIGHT_DAYS_LATER);
   await app.restartApp('/saved');
 
+  expect(app.services.placesApi.getDetails).toHaveBeenCalledTimes(2);
   expect(screen.getByText('Old address')).toBeVisible();
 });
 
@@ -82,6 +83,7 @@ it('keeps the old photos when a refreshed one fails to download', async () => {
   jest.setSystemTime(EIGHT_DAYS_LATER);
   await returnToForeground();
 
+  expect(services.placesApi.getDetails).toHaveBeenCalledTimes(2);
   expect([...services.files.paths]).toEqual(expectedPaths);
 });
 

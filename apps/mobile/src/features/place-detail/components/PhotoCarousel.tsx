@@ -60,7 +60,7 @@ export function PhotoCarousel({ place, slides }: { place: Place; slides: Slide[]
           loop={false}
           style={{ width, height: CAROUSEL_HEIGHT }}
           onConfigurePanGesture={configurePanGesture}
-          onSnapToItem={setCurrentIndex}
+          onProgressChange={(progress) => setCurrentIndex(Math.round(progress))}
         />
       )}
       {slides.length > 1 && (

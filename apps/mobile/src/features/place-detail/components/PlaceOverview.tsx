@@ -2,7 +2,7 @@ import type { Place } from '@hereabouts/shared/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RatingLabel } from '../../../components/place/RatingLabel';
-import { usePlaceFacts } from '../../../components/place/usePlaceFacts';
+import { usePlaceLabels } from '../../../components/place/usePlaceLabels';
 import { usePlaceStatus } from '../../../components/place/usePlaceStatus';
 import { useTravelSummary } from '../../../components/place/useTravelSummary';
 import { Badge } from '../../../components/ui/Badge';
@@ -19,7 +19,7 @@ export function PlaceOverview({
   place: Place;
   trip: Trip | undefined;
 }): ReactNode {
-  const facts = usePlaceFacts(place);
+  const labels = usePlaceLabels(place);
   const status = usePlaceStatus(place);
   const { origin } = useActiveLocation();
   const travel = useTravelSummary(place, trip ? null : origin);
@@ -30,16 +30,16 @@ export function PlaceOverview({
       <Text role="heading" variant="display">
         {place.name}
       </Text>
-      {facts.spokenText !== '' && (
+      {labels.spokenText !== '' && (
         <View
           accessible
           role="group"
-          aria-label={facts.spokenText}
+          aria-label={labels.spokenText}
           className="flex-row flex-wrap items-center gap-x-3"
         >
           <RatingLabel place={place} />
           <Text variant="label" color="textMuted">
-            {facts.typeAndPrice}
+            {labels.typeAndPrice}
           </Text>
         </View>
       )}

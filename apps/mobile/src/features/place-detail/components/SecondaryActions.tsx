@@ -16,7 +16,7 @@ export function SecondaryActions({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const { contacts } = useServices();
   const { runSystemAction } = useSystemActions();
-  const { ensureSaved } = useSaveControl(place);
+  const { checkSaveLimit, ensureSaved } = useSaveControl(place);
   const contactsGate = useFeatureGate('contacts');
 
   function openContactForm(): void {
@@ -34,7 +34,7 @@ export function SecondaryActions({ place }: { place: Place }): ReactNode {
           router.navigate({ pathname: '/place/[placeId]/invite', params: { placeId: place.id } })
         }
       />
-      <PlaceAlertRow placeId={place.id} ensureSaved={ensureSaved} />
+      <PlaceAlertRow placeId={place.id} checkSaveLimit={checkSaveLimit} ensureSaved={ensureSaved} />
       <AddToCollectionRow placeId={place.id} ensureSaved={ensureSaved} />
       <ActionRow
         icon="person-add-outline"

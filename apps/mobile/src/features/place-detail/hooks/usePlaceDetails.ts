@@ -2,11 +2,11 @@ import type { DetailsResponse, Place } from '@hereabouts/shared/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useBuildPhotoUrl } from '../../../hooks/useBuildPhotoUrl';
-import { useHeldPlace } from '../../../hooks/useHeldPlace';
+import { useCachedPlace } from '../../../hooks/useCachedPlace';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { usePlaceDetailsQuery } from '../../../queries/usePlaceDetailsQuery';
 import { getErrorKind } from '../../../services/interfaces/PlacesApi';
-import { renewSummaries } from '../../../stores/renewSummaries';
+import { refreshPlaceSummaries } from '../../../stores/refreshPlaceSummaries';
 import { useStores } from '../../../stores/StoresContext';
 import { useOfflineCopy } from '../../offline/hooks/useOfflineCopy';
 import { useTierLimits } from '../../subscription/hooks/useTier';
@@ -14,7 +14,7 @@ import { expandSummary } from '../model/expandSummary';
 import { limitSlides, pairWithAttributions, type PhotoSlide, type Slide } from '../model/slides';
 
 interface PlaceDetails {
-  /** The best copy held: the response, a search result, the offline copy or a stored summary. */
+  /** The best copy cached: the response, a search result, the offline copy or a stored summary. */
   place: Place | undefined;
   /** The copy that has reviews. */
   details: DetailsResponse | undefined;
@@ -26,7 +26,7 @@ interface PlaceDetails {
 export function usePlaceDetails(placeId: string): PlaceDetails {
   const stores = useStores();
   const query = usePlaceDetailsQuery(placeId);
-  const { searchResult, summary } = useHeldPlace(placeId);
+  const { searchResult, summary } = useCachedPlace(placeId);
   const offlineCopy = useOfflineCopy(placeId);
   const isOffline = useIsOffline();
   const buildPhotoUrl = useBuildPhotoUrl();
@@ -35,7 +35,7 @@ export function usePlaceDetails(placeId: string): PlaceDetails {
 
   useEffect(() => {
     if (fetchedPlace) {
-      renewSummaries(stores, fetchedPlace);
+      refreshPlaceSummaries(stores, fetchedPlace);
     }
   }, [stores, fetchedPlace]);
 
@@ -52,8 +52,8 @@ export function usePlaceDetails(placeId: string): PlaceDetails {
     }
     // Each response has new references to the same photos. Keeping those already on the phone
     // avoids a flicker and billed requests.
-    const heldPhotos = localPhotos.length > 0 ? localPhotos : listRemotePhotos(searchResult);
-    return [...heldPhotos, ...listRemotePhotos(fetchedPlace).slice(heldPhotos.length)];
+    const cachedPhotos = localPhotos.length > 0 ? localPhotos : listRemotePhotos(searchResult);
+    return [...cachedPhotos, ...listRemotePhotos(fetchedPlace).slice(cachedPhotos.length)];
   }
 
   return {

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/actions';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushPendingWork, pressButton } from '../../../../test/actions';
 import {
   buildDailyPeriods,
   buildPhotoRefs,
@@ -45,18 +45,22 @@ it('goes back to Nearby from a cold deep link', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
-it('loads the reviews on Retry after a failure', async () => {
-  const { services } = await renderApp({
-    places: [place],
-    reviews: [buildReview({ text: 'Thin crust.' })],
-  });
-  services.placesApi.getDetails.mockRejectedValueOnce(new PlacesApiError('failed'));
-  await pressButton(/^Forno da Sé/);
+it.each(["Couldn't load all photos and details", "Couldn't load reviews"])(
+  'loads the details on Retry beside "%s"',
+  async (message) => {
+    const { services } = await renderApp({
+      places: [place],
+      reviews: [buildReview({ text: 'Thin crust.' })],
+    });
+    services.placesApi.getDetails.mockRejectedValueOnce(new PlacesApiError('failed'));
+    await pressButton(/^Forno da Sé/);
 
-  await pressButton('Retry');
+    fireEvent.press(screen.getByHintText(message));
+    await flushPendingWork();
 
-  expect(screen.getByText('Thin crust.')).toBeVisible();
-});
+    expect(screen.getByText('Thin crust.')).toBeVisible();
+  },
+);
 
 it('says that an unknown ID is no longer listed', async () => {
   await renderApp({ url: '/place/unknown' });
@@ -71,7 +75,7 @@ it('keeps a saved place removable when it is no longer listed', async () => {
   expect(screen.getByRole('button', { name: 'Saved' })).toBeVisible();
 });
 
-it('renews the stored summary of a saved place', async () => {
+it('refreshes the stored summary of a saved place', async () => {
   const { stores } = await renderApp({
     url: '/place/place-1',
     places: [place],

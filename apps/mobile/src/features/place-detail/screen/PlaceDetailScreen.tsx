@@ -4,6 +4,7 @@ import { PlaceFallbackScreen } from '../../../components/place/PlaceFallbackScre
 import { ProviderAttribution } from '../../../components/place/ProviderAttribution';
 import { QueryError } from '../../../components/place/QueryError';
 import { Banner } from '../../../components/ui/Banner';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useServices } from '../../../services/ServicesContext';
 import { OfflineBanner } from '../../offline/components/OfflineBanner';
 import { SaveToTripButton } from '../../trips/components/SaveToTripButton';
@@ -28,23 +29,22 @@ export function PlaceDetailScreen({ placeId, tripId }: PlaceDetailScreenProps): 
   const { analytics } = useServices();
   const { place, details, slides, isUnlisted, query } = usePlaceDetails(placeId);
   const trip = useTrip(tripId);
+  const isOffline = useIsOffline();
 
   useEffect(() => analytics.trackEvent('place_viewed'), [analytics]);
 
   if (!place) {
     return <PlaceFallbackScreen query={query} />;
   }
+  // The key makes Retry also reload a cover photo that failed.
+  const photos = <PhotoCarousel key={String(query.isError)} place={place} slides={slides} />;
   return (
-    <DetailLayout
-      key={placeId}
-      place={place}
-      photos={<PhotoCarousel place={place} slides={slides} />}
-    >
+    <DetailLayout key={placeId} place={place} photos={photos}>
       <PlaceOverview place={place} trip={trip} />
       <OfflineBanner />
       {isUnlisted && <Banner tone="danger" message={t('place.unlisted.title')} />}
-      {!isUnlisted && !details && slides.length > 0 && (
-        <QueryError query={query} variant="banner" failureTitle={t('photos.failed')} />
+      {!isUnlisted && !details && !isOffline && (
+        <QueryError query={query} variant="banner" failureTitle={t('place.failed')} />
       )}
       <PrimaryActions place={place} />
       {trip && <SaveToTripButton tripId={trip.id} place={place} />}

@@ -16,8 +16,10 @@ import {
 
 interface SaveControl {
   isSaved: boolean;
-  /** Returns whether the place is now saved. At the tier's limit it opens the Paywall instead. */
-  ensureSaved: () => boolean;
+  /** Returns whether the tier allows the save, and opens the Paywall when it does not. */
+  checkSaveLimit: () => boolean;
+  /** Saves the place if `checkSaveLimit` passes. */
+  ensureSaved: () => void;
   toggleSaved: () => void;
 }
 
@@ -39,22 +41,30 @@ export function useSaveControl(place: PlaceSummary): SaveControl {
   const { openPaywall } = useFeatureGate('unlimitedSaves');
   const isSaved = useSavedPlace(place.id) !== undefined;
 
-  function ensureSaved(): boolean {
-    const state = stores.savedPlaces.getState();
-    // Saving again during a pending removal keeps the place's alert and collections.
-    if (state.savedPlaces.some(({ placeId }) => placeId === place.id)) {
-      undoRemoval(stores, place.id);
-      return true;
-    }
-    const activeSavedPlaces = selectActiveSavedPlaces(state);
-    if (activeSavedPlaces.length >= maxSavedPlaceCount) {
+  function hasSavedRecord(): boolean {
+    return stores.savedPlaces.getState().savedPlaces.some(({ placeId }) => placeId === place.id);
+  }
+
+  function checkSaveLimit(): boolean {
+    const savedCount = selectActiveSavedPlaces(stores.savedPlaces.getState()).length;
+    const canSave = hasSavedRecord() || savedCount < maxSavedPlaceCount;
+    if (!canSave) {
       openPaywall();
-      return false;
     }
-    purgeRemovals(stores, listPendingRemovals(state.savedPlaces));
-    stores.savedPlaces.setState({ savedPlaces: [createSavedPlace(place), ...activeSavedPlaces] });
-    analytics.trackEvent('place_saved');
-    return true;
+    return canSave;
+  }
+
+  function ensureSaved(): void {
+    // Saving again during a pending removal keeps the place's alert and collections.
+    if (hasSavedRecord()) {
+      undoRemoval(stores, place.id);
+    } else if (checkSaveLimit()) {
+      purgeRemovals(stores, listPendingRemovals(stores.savedPlaces.getState().savedPlaces));
+      stores.savedPlaces.setState(({ savedPlaces }) => ({
+        savedPlaces: [createSavedPlace(place), ...savedPlaces],
+      }));
+      analytics.trackEvent('place_saved');
+    }
   }
 
   function toggleSaved(): void {
@@ -66,5 +76,5 @@ export function useSaveControl(place: PlaceSummary): SaveControl {
     }
   }
 
-  return { isSaved, ensureSaved, toggleSaved };
+  return { isSaved, checkSaveLimit, ensureSaved, toggleSaved };
 }

@@ -63,6 +63,14 @@ describe('undo', () => {
     expect(stores.savedPlaces.getState().savedPlaces).toHaveLength(2);
   });
 
+  it('announces the removal by name', async () => {
+    const { services } = await renderApp(options);
+
+    await swipeRow(/^Place 2/);
+
+    expect(services.screenReader.announceMessage).toHaveBeenCalledWith('Removed Place 2');
+  });
+
   it('stays available with a screen reader on', async () => {
     const { services } = await renderApp(options);
     services.screenReader.isEnabled.mockResolvedValue(true);
@@ -74,7 +82,6 @@ describe('undo', () => {
     await advanceTime(20_000);
     await pressButton('Undo');
 
-    expect(services.screenReader.announceMessage).toHaveBeenCalledWith('Removed Place 2');
     expect(getRowTitles(/^Place/)).toEqual(['Place 1', 'Place 2', 'Place 3']);
   });
 

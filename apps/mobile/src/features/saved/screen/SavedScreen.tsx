@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/screen/ListScreen';
@@ -6,6 +5,7 @@ import { ScreenHeader } from '../../../components/screen/ScreenHeader';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Section } from '../../../components/ui/Section';
+import { useExploreNearbyAction } from '../../../hooks/useExploreNearbyAction';
 import { useSavedPlaces } from '../../../hooks/useSavedPlaces';
 import { CollectionsSection } from '../../collections/components/CollectionsSection';
 import { useActiveLocation } from '../../location/hooks/useActiveLocation';
@@ -16,6 +16,7 @@ import { RemovableSavedRow } from '../components/RemovableSavedRow';
 
 export function SavedScreen(): ReactNode {
   const { t } = useTranslation();
+  const exploreNearbyAction = useExploreNearbyAction();
   const savedPlaces = useSavedPlaces();
   const { origin } = useActiveLocation();
   const { isLocked, openPaywall } = useFeatureGate('unlimitedSaves');
@@ -52,7 +53,7 @@ export function SavedScreen(): ReactNode {
           icon="bookmark-outline"
           title={t('saved.empty.title')}
           message={t('saved.empty.message')}
-          action={{ label: t('common.exploreNearby'), onPress: () => router.navigate('/') }}
+          action={exploreNearbyAction}
         />
       }
     />

@@ -47,7 +47,7 @@ it('asks the store again on foreground', async () => {
   expect(screen.getByText('Free plan')).toBeVisible();
 });
 
-it('keeps the last entitlement and offers Retry when the store is unreachable', async () => {
+it('keeps the last entitlement and says so when the store is unreachable', async () => {
   const services = createFakeServices();
   jest
     .spyOn(services.billing, 'getEntitlement')
@@ -59,6 +59,18 @@ it('keeps the last entitlement and offers Retry when the store is unreachable', 
   expect(services.screenReader.announceMessage).toHaveBeenCalledWith(
     "Couldn't check your subscription.",
   );
+});
+
+it('clears a failed check on Retry', async () => {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.billing, 'getEntitlement')
+    .mockRejectedValueOnce(new Error('The store is unreachable'));
+  await renderApp({ url: '/settings', services });
+
+  await pressButton('Retry');
+
+  expect(screen.queryByText("Couldn't check your subscription.")).toBeNull();
 });
 
 it('reports a restore that cannot reach the store', async () => {

@@ -3,7 +3,7 @@ import { useShowToast } from '../../../hooks/useShowToast';
 import type { PlaceSummary } from '../../../stores/placeSummary';
 import { useStores } from '../../../stores/StoresContext';
 import { findTrip } from '../../../stores/tripsStore';
-import { addTripPlace, removeTripPlace } from '../model/tripPlaces';
+import { removeTripPlace, restoreTripPlace } from '../model/tripPlaces';
 import { useUpdateTrip } from './useTrip';
 
 /** Removing a place also removes its visits, so the removal can be undone. */
@@ -13,13 +13,14 @@ export function useRemoveTripPlace(tripId: string): (place: PlaceSummary) => voi
   const showToast = useShowToast();
   const updateTrip = useUpdateTrip(tripId);
   return (place) => {
-    const removedVisits = findTrip(stores.trips.getState(), tripId)?.visits.filter(
-      ({ placeId }) => placeId === place.id,
-    );
+    const previousTrip = findTrip(stores.trips.getState(), tripId);
+    if (!previousTrip) {
+      return;
+    }
     updateTrip((trip) => removeTripPlace(trip, place.id));
     showToast(t('common.removed', { name: place.name }), {
       label: t('common.undo'),
-      onPress: () => updateTrip((trip) => addTripPlace(trip, place, removedVisits)),
+      onPress: () => updateTrip((trip) => restoreTripPlace(trip, place, previousTrip)),
     });
   };
 }

@@ -2,12 +2,12 @@ import type { Place } from '@hereabouts/shared/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePlaceSearchQuery } from '../../../queries/usePlaceSearchQuery';
-import { renewSummaries } from '../../../stores/renewSummaries';
+import { refreshPlaceSummaries } from '../../../stores/refreshPlaceSummaries';
 import { useStores } from '../../../stores/StoresContext';
 import { type Trip, updateTrip } from '../../../stores/tripsStore';
 import { applySuggestions, SUGGESTION_RADIUS_M } from '../model/suggestions';
 
-/** Loads the places around the destination, and renews what the trip stores from them. */
+/** Loads the places around the destination, and refreshes what the trip stores from them. */
 export function useSuggestionsQuery({ id, lat, lng }: Trip): UseQueryResult<Place[]> {
   const stores = useStores();
   const query = usePlaceSearchQuery({
@@ -21,7 +21,7 @@ export function useSuggestionsQuery({ id, lat, lng }: Trip): UseQueryResult<Plac
   useEffect(() => {
     if (places) {
       updateTrip(stores.trips, id, (trip) => applySuggestions(trip, places));
-      places.forEach((place) => renewSummaries(stores, place));
+      places.forEach((place) => refreshPlaceSummaries(stores, place));
     }
   }, [stores, id, places]);
 

@@ -20,8 +20,10 @@ export function listTripDayHours(
   }));
 }
 
-export function reliesOnUsualHours(places: PlaceHours[], range: DateRange): boolean {
+export function usesRegularHours(places: PlaceHours[], range: DateRange): boolean {
   return places.some((place) =>
-    listTripDayHours(place, range).some(({ hours }) => hours.isUsual && hours.state !== 'unknown'),
+    listTripDayHours(place, range).some(
+      ({ hours }) => hours.isRegular && hours.state !== 'unknown',
+    ),
   );
 }

@@ -48,7 +48,7 @@ describe('recommendPlaces', () => {
 });
 
 describe('applySuggestions', () => {
-  it('renews the cover from the best place that has a photo', () => {
+  it('refreshes the cover from the best place that has a photo', () => {
     const places = [
       buildTokyoPlace({ rating: 4.1, photoRefs: ['third'] }),
       buildTokyoPlace({ rating: 4.9 }),

@@ -54,7 +54,7 @@ export function recommendPlaces(
     .slice(0, MAX_RECOMMENDATION_COUNT);
 }
 
-/** Renews the cover, whose reference expires, and the zone, which a pinned point starts without. */
+/** Refreshes the cover, whose reference expires, and the zone, which a pinned point starts without. */
 export function applySuggestions(trip: Trip, places: Place[]): Trip {
   const [coverPhotoRef = null] = rankSuggestions(places, null).flatMap(
     ({ photoRefs }) => photoRefs,

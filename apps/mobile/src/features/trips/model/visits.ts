@@ -1,5 +1,6 @@
 import { type CalendarDate, countDaysBetween, listDates } from '@hereabouts/shared/calendar';
-import { getDayHours, type PlaceHours } from '@hereabouts/shared/opening-hours';
+import { getDayHours } from '@hereabouts/shared/opening-hours';
+import type { PlaceSummary } from '../../../stores/placeSummary';
 import type { Trip, Visit } from '../../../stores/tripsStore';
 import { swapItems } from '../../../utils/arrays';
 
@@ -28,17 +29,17 @@ export function swapVisits(trip: Trip, first: Visit, second: Visit): Trip {
   return { ...trip, visits: swapItems(trip.visits, first, second) };
 }
 
-/** Skips days that are over. Of two equally near days, it returns the earlier. */
+/** Skips days that are over or already have the place. Of two equally near, returns the earlier. */
 export function findNearestOpenDate(
   trip: Trip,
-  place: PlaceHours,
+  place: PlaceSummary,
   closedDate: CalendarDate,
   today: CalendarDate,
 ): CalendarDate | undefined {
   const countDaysAway = (date: CalendarDate): number =>
     Math.abs(countDaysBetween(closedDate, date));
   return listDates(trip.startDate, trip.endDate)
-    .filter((date) => date >= today)
+    .filter((date) => date >= today && !hasVisit(trip, { placeId: place.id, date }))
     .sort((first, second) => countDaysAway(first) - countDaysAway(second))
     .find((date) => getDayHours(place, date).state === 'open');
 }

@@ -35,7 +35,11 @@ function TripDatesForm({ trip }: { trip: Trip }): ReactNode {
         {droppedVisitCount > 0 && (
           <Banner tone="warning" message={t('trips.droppedVisits', { count: droppedVisitCount })} />
         )}
-        <Button label={t('common.save')} onPress={() => void submitForm()} />
+        <Button
+          label={t('common.save')}
+          disabled={form.formState.isSubmitting || form.formState.isSubmitSuccessful}
+          onPress={() => void submitForm()}
+        />
       </ScrollScreen>
     </FormProvider>
   );

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../interfaces/KeyValueStorage';
 // A Play purchase does not say that it began with a trial, so the device records it. The value
 // only chooses between tiers with the same access, so a storage failure must not fail a purchase.
 
-const STORAGE_KEY = 'billing/trialPurchasedAtMs';
+const STORAGE_KEY = 'hereabouts.trialPurchasedAtMs';
 
 export async function readTrialPurchaseTime(storage: KeyValueStorage): Promise<number | null> {
   const value = await storage.getItem(STORAGE_KEY).catch(() => null);

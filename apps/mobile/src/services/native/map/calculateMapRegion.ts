@@ -1,7 +1,6 @@
-import type { Coordinates } from '@hereabouts/shared/geo';
+import { type Coordinates, METERS_PER_LATITUDE_DEGREE } from '@hereabouts/shared/geo';
 import type { Region } from 'react-native-maps';
 
-const METERS_PER_LATITUDE_DEGREE = 111_320;
 // Near a pole the span tends to infinity, and Apple Maps throws on an invalid region.
 const MAX_LONGITUDE_DELTA = 180;
 

@@ -23,7 +23,11 @@ export function ClosedDayWarning({
   const { formatDate } = useLocale();
   const showToast = useShowToast();
   const updateTrip = useUpdateTrip(trip.id);
-  const openDate = findNearestOpenDate(trip, place, visit.date, getDestinationDate(trip, useNow()));
+  const today = getDestinationDate(trip, useNow());
+  if (visit.date < today) {
+    return null;
+  }
+  const openDate = findNearestOpenDate(trip, place, visit.date, today);
 
   function buildMoveAction(newDate: string): LabeledAction {
     const date = formatDate(newDate, 'weekdayDayMonth');

@@ -35,7 +35,11 @@ export function PlanPlaceCard({
     <Card>
       <ThumbnailRow
         title={place.name}
-        subtitle={subtitle}
+        subtitle={
+          place.businessStatus === 'operational'
+            ? subtitle
+            : t(`status.state.${place.businessStatus}`)
+        }
         photoUri={coverPhotoRef && buildPhotoUrl(coverPhotoRef)}
         placeholderIcon={getCategoryIcon(place.categories[0])}
         onPress={() => openPlace(place.id, tripId)}

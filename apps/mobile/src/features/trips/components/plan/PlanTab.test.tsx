@@ -130,6 +130,19 @@ describe('a visit on a closed day', () => {
     expect(screen.getByRole('button', { name: 'Ramen, Closed · Holiday hours' })).toBeVisible();
   });
 
+  it('is not flagged once its day is over', async () => {
+    await renderPlan(buildTrip([ramen], { visits }), { now: '2027-04-06T12:00+09:00' });
+
+    expect(screen.getByRole('button', { name: 'Ramen, Closed' })).toBeVisible();
+    expect(screen.queryByText(/^Closed on this day/)).toBeNull();
+  });
+
+  it('names a temporary closure', async () => {
+    await renderPlan(tuesdayTrip, { places: [{ ...ramen, businessStatus: 'temporarilyClosed' }] });
+
+    expect(screen.getByRole('button', { name: 'Ramen, Temporarily closed' })).toBeVisible();
+  });
+
   it('is flagged offline on the free tier', async () => {
     await renderApp({
       url: '/trip/trip-1',

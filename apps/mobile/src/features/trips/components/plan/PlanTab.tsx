@@ -7,8 +7,8 @@ import type { PlaceSummary } from '../../../../stores/placeSummary';
 import { useTripFormatters } from '../../hooks/useTripFormatters';
 import { buildPlan } from '../../model/plan';
 import { listPlanRows, type PlanRow } from '../../model/planRows';
+import { RegularHoursNote } from '../RegularHoursNote';
 import type { TripTabProps } from '../TripTabProps';
-import { UsualHoursNote } from '../UsualHoursNote';
 import { ChooseDaysSheet } from './ChooseDaysSheet';
 import { DayHeading } from './DayHeading';
 import { PlanPlaceCard } from './PlanPlaceCard';
@@ -53,7 +53,7 @@ export function PlanTab({ trip, query, header, onBrowseSuggestions }: PlanTabPro
         header={
           <>
             {header}
-            <UsualHoursNote trip={trip} places={scheduledPlaces} />
+            <RegularHoursNote trip={trip} places={scheduledPlaces} />
           </>
         }
         data={trip.savedPlaceIds.length > 0 ? listPlanRows(plan) : []}

@@ -1,18 +1,19 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../../../components/place/QueryFallback';
 import { EmptyState } from '../../../../components/ui/EmptyState';
 import { Section } from '../../../../components/ui/Section';
+import { useExploreNearbyAction } from '../../../../hooks/useExploreNearbyAction';
 import { useSavedPlaces } from '../../../../hooks/useSavedPlaces';
 import { useFeatureGate } from '../../../subscription/hooks/useFeatureGate';
 import { recommendPlaces } from '../../model/suggestions';
+import { RegularHoursNote } from '../RegularHoursNote';
 import type { TripTabProps } from '../TripTabProps';
-import { UsualHoursNote } from '../UsualHoursNote';
 import { SuggestionList } from './SuggestionList';
 
 export function RecommendationsTab({ trip, query, header }: TripTabProps): ReactNode {
   const { t } = useTranslation();
+  const exploreNearbyAction = useExploreNearbyAction();
   const { isLocked, openPaywall } = useFeatureGate('recommendations');
   const savedPlaces = useSavedPlaces().map(({ place }) => place);
   const recommendations = isLocked ? [] : recommendPlaces(query.data ?? [], savedPlaces, trip);
@@ -38,7 +39,7 @@ export function RecommendationsTab({ trip, query, header }: TripTabProps): React
           savedPlaces.length === 0 ? 'recommendations.noSaves' : 'recommendations.noMatches',
         )}
         message={t('recommendations.emptyMessage')}
-        action={{ label: t('common.exploreNearby'), onPress: () => router.dismissTo('/') }}
+        action={exploreNearbyAction}
       />
     );
   }
@@ -55,7 +56,7 @@ export function RecommendationsTab({ trip, query, header }: TripTabProps): React
         <>
           {header}
           <Section title={t('recommendations.title')}>
-            <UsualHoursNote trip={trip} places={recommendations.map(({ place }) => place)} />
+            <RegularHoursNote trip={trip} places={recommendations.map(({ place }) => place)} />
           </Section>
         </>
       }

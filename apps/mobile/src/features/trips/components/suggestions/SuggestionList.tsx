@@ -11,7 +11,7 @@ interface SuggestionListProps {
   header: ReactNode;
   suggestions: { place: Place; reason: string }[];
   /** Shown instead of the rows when `suggestions` is empty. */
-  fallback: ReactElement;
+  fallback: ReactElement | null;
 }
 
 export function SuggestionList({

@@ -11,8 +11,8 @@ import { EmptyState } from '../../../../components/ui/EmptyState';
 import { Text } from '../../../../components/ui/Text';
 import { useLocale } from '../../../../i18n/LocaleProvider';
 import { rankSuggestions, SUGGESTION_RADIUS_M } from '../../model/suggestions';
+import { RegularHoursNote } from '../RegularHoursNote';
 import type { TripTabProps } from '../TripTabProps';
-import { UsualHoursNote } from '../UsualHoursNote';
 import { SuggestionList } from './SuggestionList';
 import { SuggestionMap } from './SuggestionMap';
 
@@ -38,7 +38,7 @@ export function SuggestionsTab({
     reason: t('suggestions.rank', { rank: index + 1, category: t(`categories.${category}`) }),
   }));
 
-  function renderFallback(): ReactElement {
+  function renderFallback(): ReactElement | null {
     if (!query.data) {
       return <QueryFallback query={query} />;
     }
@@ -51,7 +51,7 @@ export function SuggestionsTab({
         />
       );
     }
-    return <SuggestionMap trip={trip} places={places} />;
+    return null;
   }
 
   return (
@@ -73,11 +73,12 @@ export function SuggestionsTab({
               <Text variant="label" isBold>
                 {t('suggestions.topRated', { distance })}
               </Text>
-              <UsualHoursNote trip={trip} places={places} />
+              <RegularHoursNote trip={trip} places={places} />
             </View>
             <ViewModeToggle value={viewMode} onChange={setViewMode} />
           </View>
           {query.data && <QueryError query={query} variant="banner" />}
+          {places.length > 0 && viewMode === 'map' && <SuggestionMap trip={trip} places={places} />}
         </>
       }
     />

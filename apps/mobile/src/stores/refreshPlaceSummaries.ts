@@ -5,7 +5,7 @@ import { findActiveSavedPlace, updateSavedPlace } from './savedPlacesStore';
 import { updateTrip } from './tripsStore';
 
 /** Copies a place's current name and hours into the saves and trips that embed older ones. */
-export function renewSummaries(stores: AppStores, place: Place): void {
+export function refreshPlaceSummaries(stores: AppStores, place: Place): void {
   const summary = summarizePlace(place);
   const isOutdated = (storedSummary: PlaceSummary | undefined): boolean =>
     storedSummary !== undefined && JSON.stringify(storedSummary) !== JSON.stringify(summary);

@@ -6,7 +6,7 @@ import type { AppStores } from '../stores/createStores';
 import type { PlaceSummary } from '../stores/placeSummary';
 import { useStores } from '../stores/StoresContext';
 
-interface HeldPlace {
+interface CachedPlace {
   searchResult: Place | undefined;
   summary: PlaceSummary | undefined;
 }
@@ -22,7 +22,7 @@ function findSummary(stores: AppStores, placeId: string): PlaceSummary | undefin
 }
 
 /** Returns what the app knew of a place when the screen opened, without a request. */
-export function useHeldPlace(placeId: string): HeldPlace {
+export function useCachedPlace(placeId: string): CachedPlace {
   const queryClient = useQueryClient();
   const stores = useStores();
   return useMemo(

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { joinWithCommas, joinWithDots } from '../../utils/text';
 
-interface PlaceFacts {
+interface PlaceLabels {
   /** Example: "Pizza restaurant · $$". */
   typeAndPrice: string;
   /** The rating, type and price in words, for a screen reader. */
   spokenText: string;
 }
 
-export function usePlaceFacts({
+export function usePlaceLabels({
   rating,
   ratingCount,
   primaryTypeLabel,
   priceLevel,
-}: Place): PlaceFacts {
+}: Place): PlaceLabels {
   const { t } = useTranslation();
   const { formatRating } = useLocale();
   return {

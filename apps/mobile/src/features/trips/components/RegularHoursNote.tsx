@@ -3,11 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/ui/Text';
 import type { Trip } from '../../../stores/tripsStore';
-import { reliesOnUsualHours } from '../model/openDays';
+import { usesRegularHours } from '../model/openDays';
 
-export function UsualHoursNote({ trip, places }: { trip: Trip; places: PlaceHours[] }): ReactNode {
+export function RegularHoursNote({
+  trip,
+  places,
+}: {
+  trip: Trip;
+  places: PlaceHours[];
+}): ReactNode {
   const { t } = useTranslation();
-  if (!reliesOnUsualHours(places, trip)) {
+  if (!usesRegularHours(places, trip)) {
     return null;
   }
   return (
