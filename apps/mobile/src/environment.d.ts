@@ -1,3 +1,5 @@
+/// <reference types="expo/types" />
+
 declare namespace NodeJS {
   /** A release build fails unless these are set; see plugins/withReleaseUrlValidation.ts. */
   interface ProcessEnv {
