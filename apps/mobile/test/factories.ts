@@ -2,6 +2,7 @@ import type { Place } from '@hereabouts/shared/contract';
 import { type Coordinates, METERS_PER_LATITUDE_DEGREE } from '@hereabouts/shared/geo';
 import { buildDailyPeriods, buildDestination, buildPlace } from '@hereabouts/shared/test/factories';
 import { SAMPLE_LOCATION } from '../dev/sampleData';
+import type { DateTimePickerProps } from '../src/services/interfaces/DateTimePicker';
 import type { Collection } from '../src/stores/collectionsStore';
 import type { Invite } from '../src/stores/invitesStore';
 import { summarizePlace } from '../src/stores/placeSummary';
@@ -108,5 +109,19 @@ export function buildInvite(place: Place, overrides: Partial<Invite> = {}): Invi
     status: 'draft',
     createdAt: '2027-02-01T12:00:00.000Z',
     ...overrides,
+  };
+}
+
+export function buildDateTimePickerProps(): DateTimePickerProps {
+  return {
+    label: 'Start date',
+    mode: 'date',
+    value: '2027-04-05',
+    locale: 'de',
+    uses24HourClock: true,
+    colorScheme: 'light',
+    accentColor: 'teal',
+    onChange: jest.fn(),
+    onClose: jest.fn(),
   };
 }

@@ -77,11 +77,5 @@ export function buildPlaceDetails(sample: SamplePlace, now: Date): Place {
 }
 
 export function buildSearchResult(sample: SamplePlace, now: Date): Place {
-  const place = buildPlaceDetails(sample, now);
-  return {
-    ...place,
-    reviewsUrl: null,
-    photoRefs: place.photoRefs.slice(0, 1),
-    photoAttributions: place.photoAttributions.slice(0, 1),
-  };
+  return { ...buildPlaceDetails(sample, now), reviewsUrl: null };
 }

@@ -7,14 +7,12 @@ afterEach(() => {
 });
 
 describe('searchPlaces', () => {
-  it('omits the fields that only details carry', async () => {
+  it('omits the reviews link, as a Google search does', async () => {
     const request = { lat: 38.7107, lng: -9.1365, radiusM: 830, query: 'Forno da Sé' };
 
     const places = await source.searchPlaces({ ...request, language: 'en' });
 
-    expect(places).toMatchObject([
-      { photoRefs: ['places/lisbon-forno-da-se/photos/0'], reviewsUrl: null },
-    ]);
+    expect(places).toMatchObject([{ reviewsUrl: null }]);
   });
 });
 

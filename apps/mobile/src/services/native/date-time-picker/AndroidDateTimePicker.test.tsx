@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
-import type { DateTimePickerProps } from '../../interfaces/DateTimePicker';
+import { buildDateTimePickerProps } from '../../../../test/factories';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -8,17 +8,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 const dialog = jest.mocked(DateTimePickerAndroid);
-const props: DateTimePickerProps = {
-  label: 'Start date',
-  mode: 'date',
-  value: '2027-04-05',
-  locale: 'de',
-  uses24HourClock: true,
-  colorScheme: 'light',
-  accentColor: 'teal',
-  onChange: jest.fn(),
-  onClose: jest.fn(),
-};
+const props = buildDateTimePickerProps();
 
 function confirmDialog(date: Date): void {
   const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };

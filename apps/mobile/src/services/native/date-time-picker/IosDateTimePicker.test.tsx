@@ -1,20 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import type { DateTimePickerProps } from '../../interfaces/DateTimePicker';
+import { buildDateTimePickerProps } from '../../../../test/factories';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
-const props: DateTimePickerProps = {
-  label: 'Start date',
-  mode: 'date',
-  value: '2027-04-05',
-  locale: 'de',
-  uses24HourClock: true,
-  colorScheme: 'light',
-  accentColor: 'teal',
-  onChange: jest.fn(),
-  onClose: jest.fn(),
-};
+const props = buildDateTimePickerProps();
 
 describe('IosDateTimePicker', () => {
   it('shows the value in the device zone', () => {
